@@ -1,0 +1,5 @@
+import appStrings from './app.json';
+
+export default {
+    app: appStrings
+};

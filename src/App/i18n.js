@@ -1,0 +1,13 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import en from 'Assets/locales/en';
+
+i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    // React Native renders strings as text, so HTML escaping would show entities to the user.
+    interpolation: { escapeValue: false }
+});
