@@ -1,0 +1,82 @@
+"""A parsed storefront and the item catalog that names its offers."""
+
+from datetime import datetime
+from functools import cached_property
+from typing import Literal
+
+from offangle.provider.record import Record
+
+ItemType = Literal["skin", "charm", "spray", "card", "title", "flex", "unknown"]
+# "points" are bought with money, "credits" are earned by playing, and "radianite" upgrades skins.
+Currency = Literal["points", "credits", "radianite", "unknown"]
+
+
+class CatalogItem(Record):
+    # The lowercase id that offers use. For a skin it is the id of the first level.
+    id: str
+    type: ItemType
+    # None only in an offer of an item that the catalog does not list.
+    name: str | None = None
+    # The weapon class of a skin, as display text: "Rifle", "SMG".
+    weapon_name: str | None = None
+    # Absolute, or relative to the API.
+    image_url: str | None = None
+    # "#RRGGBB".
+    accent_color: str | None = None
+
+
+class CatalogBundle(Record):
+    id: str
+    name: str | None = None
+    image_url: str | None = None
+
+
+class ItemCatalog(Record):
+    items: list[CatalogItem] = []
+    bundles: list[CatalogBundle] = []
+
+    @cached_property
+    def items_by_id(self) -> dict[str, CatalogItem]:
+        return {item.id: item for item in self.items}
+
+    @cached_property
+    def bundles_by_id(self) -> dict[str, CatalogBundle]:
+        return {bundle.id: bundle for bundle in self.bundles}
+
+
+class Price(Record):
+    currency: Currency
+    # What the player pays, as the provider sent it. 0 is free.
+    amount: int
+    # Both are None without a discount. `discount_percent` is 1 to 100.
+    base_amount: int | None = None
+    discount_percent: int | None = None
+
+
+class Offer(Record):
+    item: CatalogItem
+    quantity: int = 1
+    # None when the provider sent no price.
+    price: Price | None
+
+
+class OfferSection(Record):
+    offers: list[Offer]
+    # Rounded to the minute, so it is stable across fetches of one rotation.
+    expires_at: datetime
+
+
+class BundleOffer(Record):
+    bundle: CatalogBundle
+    offers: list[Offer]
+    price: Price | None
+    is_sold_whole_only: bool
+    expires_at: datetime
+
+
+class Storefront(Record):
+    daily: OfferSection
+    bundles: list[BundleOffer]
+    # None when the provider sent no such section. The night market is None while it is not running.
+    accessories: OfferSection | None
+    night_market: OfferSection | None
