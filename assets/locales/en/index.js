@@ -1,5 +1,7 @@
 import appStrings from './app.json';
+import deviceStrings from './device.json';
 
 export default {
-    app: appStrings
+    app: appStrings,
+    device: deviceStrings
 };

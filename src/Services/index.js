@@ -1,0 +1,3 @@
+export { ServiceError } from './ServiceError';
+export { ServicesProvider, useServices } from './ServicesProvider';
+export { disabledPush, unavailableBilling } from './vendorDefaults';
