@@ -4,6 +4,8 @@ from functools import cached_property
 from pathlib import Path
 from typing import Literal
 
+from pydantic import Field
+
 from offangle.provider.record import Record
 
 AgentRole = Literal["controller", "duelist", "initiator", "sentinel"]
@@ -33,9 +35,9 @@ class GameMap(Record):
 
 class Content(Record):
     # In the provider's order. Sort acts by the start times of their matches where order matters.
-    acts: list[Act] = []
-    agents: list[Agent] = []
-    maps: list[GameMap] = []
+    acts: list[Act] = Field(default_factory=list)
+    agents: list[Agent] = Field(default_factory=list)
+    maps: list[GameMap] = Field(default_factory=list)
 
     @cached_property
     def acts_by_id(self) -> dict[str, Act]:

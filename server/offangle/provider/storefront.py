@@ -4,6 +4,8 @@ from datetime import datetime
 from functools import cached_property
 from typing import Literal
 
+from pydantic import Field
+
 from offangle.provider.record import Record
 
 ItemType = Literal["skin", "charm", "spray", "card", "title", "flex", "unknown"]
@@ -32,8 +34,8 @@ class CatalogBundle(Record):
 
 
 class ItemCatalog(Record):
-    items: list[CatalogItem] = []
-    bundles: list[CatalogBundle] = []
+    items: list[CatalogItem] = Field(default_factory=list)
+    bundles: list[CatalogBundle] = Field(default_factory=list)
 
     @cached_property
     def items_by_id(self) -> dict[str, CatalogItem]:
