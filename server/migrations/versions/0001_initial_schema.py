@@ -1,0 +1,128 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("player", "moderator", name="role", native_enum=False, length=32),
+            server_default="player",
+            nullable=False,
+        ),
+        sa.Column("is_banned", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("pro_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column(
+            "region",
+            sa.Enum("EU", "NA", "AP", "KR", "LATAM", "BR", name="region", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "playstyle",
+            sa.Enum("chill", "competitive", "igl", "entry", "support", name="playstyle", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("main_agents", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("bio", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "avatar",
+            sa.Enum(
+                "visor",
+                "hood",
+                "goggles",
+                "fox",
+                "robot",
+                "horns",
+                "knight",
+                "cat",
+                name="avatarpreset",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="visor",
+            nullable=False,
+        ),
+        sa.Column("avatar_url", sa.Text(), nullable=True),
+        sa.Column(
+            "banner",
+            sa.Enum("skyline", "terraces", "glacier", "dunes", name="bannerpreset", native_enum=False, length=32),
+            server_default="skyline",
+            nullable=False,
+        ),
+        sa.Column("is_listed_in_duo_search", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("rank_tier", sa.SmallInteger(), server_default="0", nullable=False),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_is_lowercase")),
+        sa.CheckConstraint(
+            "num_nulls(handle, country, region, playstyle) IN (0, 4)", name=op.f("ck_users_profile_is_whole")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index("uq_users_handle_lowercase", "users", [sa.literal_column("lower(handle)")], unique=True)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_users_differ")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followed_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("follower_id <> followed_id", name=op.f("ck_follows_users_differ")),
+        sa.ForeignKeyConstraint(["followed_id"], ["users.id"], name=op.f("fk_follows_followed_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("follower_id", "followed_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_sessions")),
+    )
+    op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_follows_followed_id"), table_name="follows")
+    op.drop_table("follows")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index("uq_users_handle_lowercase", table_name="users")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")

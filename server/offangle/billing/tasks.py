@@ -1,0 +1,3 @@
+from offangle.core.jobs import Job
+
+JOBS: list[Job] = []
