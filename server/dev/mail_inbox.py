@@ -4,11 +4,13 @@ import asyncio
 import email
 import email.policy
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from redis.asyncio import Redis
 
+from dev.settings import DevelopmentEnvironment
+from offangle.core.context import create_redis
 from offangle.core.schemas import Schema
 
 INBOX_KEY = "dev:mail"
@@ -46,3 +48,14 @@ async def list_received_mail(redis: Redis) -> list[ReceivedMail]:
     """Return the inbox, newest first."""
     items = await redis.lrange(INBOX_KEY, 0, -1)  # type: ignore[misc]
     return [ReceivedMail.model_validate_json(item) for item in items]
+
+
+async def main() -> None:
+    environment = DevelopmentEnvironment()
+    async with run_mail_inbox(create_redis(environment.redis_url), environment.smtp_port):
+        await asyncio.Future()
+
+
+if __name__ == "__main__":
+    with suppress(KeyboardInterrupt):
+        asyncio.run(main())

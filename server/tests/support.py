@@ -1,4 +1,3 @@
-import socket
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -6,6 +5,7 @@ from datetime import UTC, datetime
 from httpx import AsyncClient
 from sqlalchemy import event
 
+from benchmarks.harness import find_free_port as find_free_port
 from offangle.users.models import User
 from offangle.worker import JOBS
 
@@ -44,11 +44,6 @@ class RecordingJobQueue:
         while self.pending_jobs:
             function, arguments = self.pending_jobs.pop(0)
             await function(context, *arguments)
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 def get_error(response):

@@ -1,0 +1,13 @@
+from sqlalchemy import exists, select
+
+from dev.seed.players import seed_players
+from offangle.core.context import AppContext
+from offangle.users.models import User
+
+
+async def seed_database(context: AppContext) -> None:
+    """Fill a database that has no users with a sample community."""
+    async with context.create_session() as session:
+        if await session.scalar(select(exists().select_from(User))):
+            return
+    await seed_players(context)
