@@ -104,6 +104,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("image", "video", name="mediakind", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("unattached", "attached", "hidden", "released", name="mediastate", native_enum=False, length=32),
+            server_default="unattached",
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Float(), nullable=True),
+        sa.Column("is_animated", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_media_removable",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('unattached', 'released')"),
+    )
+    op.create_table(
         "sessions",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -119,6 +146,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(
+        "ix_media_removable", table_name="media", postgresql_where=sa.text("state IN ('unattached', 'released')")
+    )
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_follows_followed_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
