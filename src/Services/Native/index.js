@@ -17,8 +17,7 @@ import { viewCapture } from './viewCapture';
 import { voice } from './voice';
 
 /**
- * Import this module first in an entry point, because it installs the polyfills. The entry point adds `AdSlot`, which
- * is built from the UI layer.
+ * The entry point adds `AdSlot`, which is built from the UI layer.
  *
  * @param {{ defaultApiUrl?: string }} [options] `defaultApiUrl` applies when the build has no API_URL.
  * @returns {Omit<import('../interfaces').Services, 'AdSlot'>}
