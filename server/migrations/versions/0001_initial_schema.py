@@ -93,6 +93,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "consent_requests",
+        sa.Column("state_digest", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_code_verifier", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("expected_player_id", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_consent_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("state_digest", name=op.f("pk_consent_requests")),
+    )
+    op.create_index(op.f("ix_consent_requests_expires_at"), "consent_requests", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_consent_requests_user_id"), "consent_requests", ["user_id"], unique=False)
+    op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("followed_id", sa.Uuid(), nullable=False),
@@ -103,6 +118,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("follower_id", "followed_id", name=op.f("pk_follows")),
     )
     op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
+    op.create_table(
+        "game_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Text(), nullable=False),
+        sa.Column("game_name", sa.Text(), nullable=False),
+        sa.Column("tag", sa.Text(), nullable=False),
+        sa.Column("shard", sa.Text(), nullable=False),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("primary_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "token_status",
+            sa.Enum("valid", "expired", name="tokenstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("rank_tier", sa.SmallInteger(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_game_accounts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_game_accounts")),
+        sa.UniqueConstraint("player_id", name=op.f("uq_game_accounts_player_id")),
+    )
+    op.create_index(op.f("ix_game_accounts_user_id"), "game_accounts", ["user_id"], unique=False)
+    op.create_index(
+        "uq_game_accounts_primary", "game_accounts", ["user_id"], unique=True, postgresql_where=sa.text("is_primary")
+    )
     op.create_table(
         "media",
         sa.Column("key", sa.Text(), nullable=False),
@@ -151,8 +194,14 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index("uq_game_accounts_primary", table_name="game_accounts", postgresql_where=sa.text("is_primary"))
+    op.drop_index(op.f("ix_game_accounts_user_id"), table_name="game_accounts")
+    op.drop_table("game_accounts")
     op.drop_index(op.f("ix_follows_followed_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(op.f("ix_consent_requests_user_id"), table_name="consent_requests")
+    op.drop_index(op.f("ix_consent_requests_expires_at"), table_name="consent_requests")
+    op.drop_table("consent_requests")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index("uq_users_handle_lowercase", table_name="users")
