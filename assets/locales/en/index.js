@@ -1,4 +1,5 @@
 import appStrings from './app.json';
+import controlsStrings from './controls.json';
 import deviceStrings from './device.json';
 import gameStrings from './game.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
@@ -8,6 +9,7 @@ import timeStrings from './time.json';
 
 export default {
     app: appStrings,
+    controls: controlsStrings,
     device: deviceStrings,
     game: gameStrings,
     rankRangeSlider: rankRangeSliderStrings,

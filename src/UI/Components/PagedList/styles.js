@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from 'Assets/theme';
+
+export const styles = StyleSheet.create({
+    footer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingTop: spacing.xl
+    }
+});
