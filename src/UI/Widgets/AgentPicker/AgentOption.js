@@ -6,9 +6,9 @@ import { Gradient, Icon, Text, Touchable } from 'UI/Primitives';
 import { AgentTile } from '../AgentTile';
 import { styles } from './styles';
 
-export function AgentOption({ agent, isSelected, isDisabled, onPress }) {
+export function AgentOption({ agent, role, isSelected, isDisabled, onPress }) {
     return (
-        <Touchable role='checkbox' aria-label={agent} aria-checked={isSelected} disabled={isDisabled} onPress={onPress}>
+        <Touchable role={role} aria-label={agent} aria-checked={isSelected} disabled={isDisabled} onPress={onPress}>
             <View style={[styles.option, isDisabled && styles.disabledOption]}>
                 {isSelected ? (
                     <Gradient gradient='accentCard' border='accentBorder' radius={radii.row} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native-gesture-handler';
 
 import { AGENTS } from 'Constants/agents';
-import { isSelectionFull, toggleSelection } from 'Utils/selection';
+import { getOptionState } from 'UI/Components/ChipGroup/selection';
 import { AgentOption } from './AgentOption';
 import { styles } from './styles';
 
@@ -13,13 +13,18 @@ const INITIAL_OPTION_COUNT = 6;
  * A horizontal row of every agent, with the initial selection first. It extends over the parent's 16-point gutter.
  *
  * @param {object} props
- * @param {string[]} props.value Display names.
- * @param {(agents: string[]) => void} props.onChange
- * @param {number} [props.maxCount] At the limit the other agents are disabled. With 1, a tap replaces the selection.
+ * @param {string[] | string | null} props.value Display names: an array when `isMultiple`.
+ * @param {(value: string[] | string | null) => void} props.onChange Pressing the single selected agent gives null.
+ * @param {boolean} [props.isMultiple]
+ * @param {number} [props.maxCount] With `isMultiple`, disables the other agents at this count.
  */
-export function AgentPicker({ value, onChange, maxCount = Infinity }) {
-    const [agents] = useState(() => [...new Set([...value, ...AGENTS.map(({ name }) => name)])]);
-    const isFull = isSelectionFull(value, maxCount);
+export function AgentPicker({ value, onChange, isMultiple = false, maxCount }) {
+    const [agents] = useState(() => [...new Set([value ?? [], AGENTS.map(({ name }) => name)].flat())]);
+
+    function renderOption({ item: agent }) {
+        const { nextValue, ...state } = getOptionState({ value, isMultiple, maxCount, isClearable: true }, agent);
+        return <AgentOption agent={agent} {...state} onPress={() => onChange(nextValue)} />;
+    }
 
     return (
         <FlatList
@@ -32,14 +37,7 @@ export function AgentPicker({ value, onChange, maxCount = Infinity }) {
             keyboardShouldPersistTaps='handled'
             style={styles.list}
             contentContainerStyle={styles.listContent}
-            renderItem={({ item: agent }) => (
-                <AgentOption
-                    agent={agent}
-                    isSelected={value.includes(agent)}
-                    isDisabled={isFull && !value.includes(agent)}
-                    onPress={() => onChange(toggleSelection(value, agent, maxCount))}
-                />
-            )}
+            renderItem={renderOption}
         />
     );
 }
