@@ -5,9 +5,10 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.core.errors import InvalidInputError
-from offangle.media.files import MAIN_FILES, MediaFile, build_url
+from offangle.media.files import MAIN_FILES, MediaFile, build_url, get_key_from_url
 from offangle.media.models import Media, MediaKind, MediaState
 from offangle.media.schemas import MediaRead
+from offangle.users.models import User
 
 
 def serialize_media(media: Media) -> MediaRead:
@@ -58,3 +59,11 @@ async def restore_media(session: AsyncSession, keys: Collection[str]) -> None:
 
 async def release_media(session: AsyncSession, keys: Collection[str]) -> None:
     await set_media_state(session, keys, MediaState.RELEASED)
+
+
+async def replace_avatar(session: AsyncSession, *, user: User, key: str | None) -> None:
+    """Make the upload `key` the user's picture, or remove the picture for None, and release the previous one."""
+    await session.refresh(user, with_for_update={"key_share": True})
+    if user.avatar_url:
+        await release_media(session, [get_key_from_url(user.avatar_url)])
+    user.avatar_url = (await attach_media(session, owner_id=user.id, keys=[key]))[0].url if key else None

@@ -1,19 +1,31 @@
 """The object store that holds media files: a directory or an S3 bucket."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from datetime import timedelta
 from functools import cache
 from pathlib import Path
 from uuid import UUID
 
+import structlog
+from obstore.exceptions import BaseError as StorageError
 from obstore.store import LocalStore, S3Store
 
 from offangle.core.context import AppContext
+from offangle.core.errors import UnavailableError
+from offangle.media.files import build_storage_path, list_files
+from offangle.media.models import Media
 
 Storage = LocalStore | S3Store
 
 CONNECT_TIMEOUT = timedelta(seconds=5)
+READ_TIMEOUT = timedelta(seconds=20)
+# A download from S3 stays open while a slow client reads the video.
+REQUEST_TIMEOUT = timedelta(minutes=15)
 RETRY_TIMEOUT = timedelta(seconds=10)
 MAX_RETRIES = 2
+
+logger = structlog.get_logger()
 
 
 @cache
@@ -23,17 +35,45 @@ def open_storage(storage_url: str) -> Storage:
         return LocalStore(Path(storage_url).resolve(), mkdir=True, automatic_cleanup=True)
     return S3Store.from_url(
         storage_url,
-        client_options={"connect_timeout": CONNECT_TIMEOUT},
+        client_options={"connect_timeout": CONNECT_TIMEOUT, "read_timeout": READ_TIMEOUT, "timeout": REQUEST_TIMEOUT},
         retry_config={"max_retries": MAX_RETRIES, "retry_timeout": RETRY_TIMEOUT},
     )
 
 
-def get_storage(context: AppContext) -> Storage:
-    return open_storage(context.settings.media_storage_url)
+@contextmanager
+def use_storage(context: AppContext) -> Iterator[Storage]:
+    """Yield the store, and report its failures inside the block as `UnavailableError`."""
+    try:
+        yield open_storage(context.settings.media_storage_url)
+    except StorageError as error:
+        # The error's text quotes the object's path, which holds a user id and a media key.
+        logger.error("media_storage_failed", error=type(error).__name__)
+        raise UnavailableError("media_storage_unavailable", "media storage failed; retry the request") from error
+
+
+async def put_files(context: AppContext, media: Media, source_directory: Path) -> None:
+    with use_storage(context) as storage:
+        for file in list_files(media.kind):
+            if (source_directory / file).exists():
+                path = build_storage_path(media.owner_id, media.key, file)
+                # Each concurrent part would hold 5 MB of memory.
+                await storage.put_async(path, source_directory / file, max_concurrency=1)
+
+
+async def delete_paths(storage: Storage, paths: list[str]) -> None:
+    for path in paths:
+        with suppress(FileNotFoundError):
+            await storage.delete_async(path)
+
+
+async def delete_files(context: AppContext, media: Media) -> None:
+    paths = [build_storage_path(media.owner_id, media.key, file) for file in list_files(media.kind)]
+    with use_storage(context) as storage:
+        await delete_paths(storage, paths)
 
 
 async def delete_user_files(context: AppContext, user_id: UUID) -> None:
-    """Delete every file that the user uploaded. Call it after the commit that deletes the user."""
-    storage = get_storage(context)
-    async for objects in storage.list(str(user_id)):
-        await storage.delete_async([item["path"] for item in objects])
+    """Delete the user's files, after the commit that deletes the user. A failure leaves them to the cleanup job."""
+    with suppress(UnavailableError), use_storage(context) as storage:
+        async for objects in storage.list(str(user_id)):
+            await delete_paths(storage, [item["path"] for item in objects])
