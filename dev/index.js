@@ -1,0 +1,6 @@
+// First, because it installs the polyfills that other modules need at import time.
+import { createNativeServices } from 'Services/Native';
+
+import { registerApp } from 'App/registerApp';
+
+registerApp(createNativeServices({ defaultApiUrl: 'http://localhost:8000' }));

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { useCurrentUserQuery } from 'Queries/currentUser';
+
+import { HomeTabs } from './HomeTabs';
+import { LINKING } from './linking';
+import { NavigationRoot, Stack, STACK_OPTIONS } from './NavigationRoot';
+import { getScreen, STACK_ROUTES } from './screens';
+import { SessionLoadingScreen } from './SessionLoadingScreen';
+
+const ONBOARDING_STATE = { routes: [{ name: 'Home' }, { name: 'LinkAccount', params: { isOnboarding: true } }] };
+
+export function SignedInNavigator() {
+    const userQuery = useCurrentUserQuery();
+    return userQuery.data ? (
+        <UserNavigator hasProfile={userQuery.data.profile !== null} />
+    ) : (
+        <SessionLoadingScreen userQuery={userQuery} />
+    );
+}
+
+function UserNavigator({ hasProfile }) {
+    const [isNewUser] = useState(!hasProfile);
+
+    if (!hasProfile) {
+        return (
+            <NavigationRoot key='onboarding'>
+                <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                    <Stack.Screen name='CreateProfile' component={getScreen('CreateProfile')} />
+                </Stack.Navigator>
+            </NavigationRoot>
+        );
+    }
+    return (
+        <NavigationRoot linking={LINKING} initialState={isNewUser ? ONBOARDING_STATE : undefined}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                <Stack.Screen name='Home' component={HomeTabs} />
+                {STACK_ROUTES.map((name) => (
+                    <Stack.Screen key={name} name={name} component={getScreen(name)} />
+                ))}
+            </Stack.Navigator>
+        </NavigationRoot>
+    );
+}

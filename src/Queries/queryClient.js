@@ -1,0 +1,67 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+
+import { isTransientError } from 'Api/ApiError';
+
+// Change it when a persisted response changes shape: the next launch then discards the old cache.
+const CACHE_VERSION = '1';
+const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 30 * 1000;
+const PERSISTED_PAGE_COUNT = 2;
+
+const cacheStorage = createAsyncStorage('query-cache');
+
+/** The `meta` of a query whose data stays available offline and after a restart. */
+export const PERSISTED = { isPersisted: true };
+
+function shouldRetry(failureCount, error) {
+    return failureCount < 1 && isTransientError(error);
+}
+
+function shouldPersist({ meta, state }) {
+    return Boolean(meta?.isPersisted) && state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
+}
+
+function truncatePages(data) {
+    if (!data?.pageParams) {
+        return data;
+    }
+    return {
+        pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, PERSISTED_PAGE_COUNT)
+    };
+}
+
+export function clearPersistedCache() {
+    return cacheStorage.clear();
+}
+
+/** Creates the cache of one session. After `close`, it writes nothing more to storage. */
+export function createSessionCache() {
+    let isClosed = false;
+    const storage = {
+        getItem: (key) => cacheStorage.getItem(key),
+        removeItem: (key) => cacheStorage.removeItem(key),
+        // Writes are throttled, so one can arrive after sign-out has cleared the storage.
+        setItem: async (key, value) => (isClosed ? undefined : cacheStorage.setItem(key, value))
+    };
+    return {
+        queryClient: new QueryClient({
+            defaultOptions: {
+                queries: { staleTime: STALE_TIME_MS, gcTime: CACHE_LIFETIME_MS, retry: shouldRetry },
+                // A write fails at once while offline instead of waiting in a queue.
+                mutations: { networkMode: 'always', retry: shouldRetry }
+            }
+        }),
+        persistOptions: {
+            persister: createAsyncStoragePersister({ storage }),
+            buster: CACHE_VERSION,
+            maxAge: CACHE_LIFETIME_MS,
+            dehydrateOptions: { shouldDehydrateQuery: shouldPersist, serializeData: truncatePages }
+        },
+        close() {
+            isClosed = true;
+        }
+    };
+}

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+
+import { useApi } from 'Api/ApiContext';
+
+import { useCurrentUserQuery } from './currentUser';
+import { deleteStoredValues } from './storedValues';
+
+export const SessionContext = createContext(null);
+
+/**
+ * @returns {{ isSignedIn: boolean, startSession: (token: string) => Promise<void>, endSession: () => Promise<void> }}
+ *     Starting or ending a session remounts every screen with an empty cache.
+ */
+export function useSession() {
+    return useContext(SessionContext);
+}
+
+/** Returns a function that removes the session, the cache, the drafts and the preferences from this phone. */
+export function useClearLocalSession() {
+    const { endSession } = useSession();
+    const userId = useCurrentUserQuery().data?.id;
+    return async () => {
+        await endSession();
+        await deleteStoredValues(userId);
+    };
+}
+
+/** Signs out on this phone even when the server cannot be told. */
+export function useSignOut() {
+    const api = useApi();
+    const clearLocalSession = useClearLocalSession();
+    return useMutation({
+        mutationFn: () => api.delete('/sessions/current'),
+        retry: false,
+        onSettled: clearLocalSession
+    });
+}
