@@ -59,6 +59,7 @@ export default defineConfig({
             // Development builds of React report the mistakes that these tests must catch.
             env: { VITE_API_URL: API_URL, NODE_ENV: 'development' },
             url: PREVIEW_URL,
+            reuseExistingServer: !process.env.CI,
             timeout: STARTUP_TIMEOUT_MS
         }
     ]

@@ -43,6 +43,7 @@ export function buildServerConfig() {
         terms_url: 'https://example.com/terms',
         privacy_url: 'https://example.com/privacy',
         support_email: 'support@example.com',
-        unofficial_notice: "Offangle is an unofficial app. It isn't endorsed by or affiliated with the game's publisher."
+        unofficial_notice:
+            "Offangle is an unofficial app. It isn't endorsed by or affiliated with the game's publisher."
     };
 }

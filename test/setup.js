@@ -1,11 +1,29 @@
 import '@shopify/flash-list/jestSetup';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import 'App/i18n';
 
 setUpTests();
+configure({ asyncUtilTimeout: 10000 });
+
+// React Query's garbage collection timers last for days and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+    setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+    clearTimeout: (timer) => clearTimeout(timer),
+    clearInterval: (timer) => clearInterval(timer)
+});
+
+beforeEach(async () => {
+    onlineManager.setOnline(true);
+    await Promise.all(['query-cache', 'user-values'].map((name) => createAsyncStorage(name).clear()));
+});
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));

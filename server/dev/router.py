@@ -12,6 +12,7 @@ from sqlalchemy import select
 
 from dev.database import delete_all_data
 from dev.mail_inbox import ReceivedMail, list_received_mail
+from dev.provider import router as provider_routes
 from dev.seed import seed_database
 from dev.seed.players import TEST_LOGINS
 from dev.users import create_session_token, create_user
@@ -21,9 +22,10 @@ from offangle.core.schemas import Schema
 from offangle.users.models import User
 
 # Each returns the HTML of one fake's switches.
-PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = []
+PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [provider_routes.render_panel]
 
 router = APIRouter()
+router.include_router(provider_routes.router)
 templates = Jinja2Templates(Path(__file__).parent / "templates")
 
 

@@ -1,7 +1,13 @@
+from dev.provider.fake import FakeGameProvider
 from dev.settings import DevelopmentEnvironment
-from offangle.core.context import Services
+from offangle.core.clock import SystemClock
+from offangle.core.context import Services, create_redis
 from offangle.core.jobs import CeleryJobQueue
 
 
 def create_fake_services(environment: DevelopmentEnvironment) -> Services:
-    return Services(job_queue=CeleryJobQueue(environment.redis_url))
+    redis = create_redis(environment.redis_url)
+    return Services(
+        job_queue=CeleryJobQueue(environment.redis_url),
+        game_provider=FakeGameProvider(redis, SystemClock(), environment.api_url, environment.recordings_directory),
+    )

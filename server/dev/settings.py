@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import HttpUrl, SecretStr
 
 from offangle.core.settings import EnvironmentSettings, Settings
@@ -12,6 +14,7 @@ class DevelopmentEnvironment(EnvironmentSettings):
     smtp_port: int = 8025
     preview_port: int = 5173
     media_storage_url: str = "data/media"
+    recordings_directory: Path | None = None
 
     @property
     def api_url(self) -> str:

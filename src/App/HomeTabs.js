@@ -28,9 +28,17 @@ const TABS = [
     { name: 'Store', component: getScreen('Store'), tabBarIcon: createTabIcon(ShopIcon, ShopBoldIcon) },
     { name: 'Stats', component: getScreen('Stats'), tabBarIcon: createTabIcon(ChartSquareIcon, ChartSquareBoldIcon) },
     { name: 'Feed', component: getScreen('Feed'), tabBarIcon: createTabIcon(FireIcon, FireBoldIcon) },
-    { name: 'FindDuo', component: getScreen('FindDuo'), tabBarIcon: createTabIcon(UsersGroupRoundedIcon, UsersGroupRoundedBoldIcon) },
-    { name: 'Rooms', component: getScreen('Rooms'), tabBarIcon: createTabIcon(HeadphonesRoundIcon, HeadphonesRoundBoldIcon) },
-    { name: 'Profile', component: getScreen('Profile'), tabBarIcon: createTabIcon(UserCircleIcon, UserCircleBoldIcon) },
+    {
+        name: 'FindDuo',
+        component: getScreen('FindDuo'),
+        tabBarIcon: createTabIcon(UsersGroupRoundedIcon, UsersGroupRoundedBoldIcon)
+    },
+    {
+        name: 'Rooms',
+        component: getScreen('Rooms'),
+        tabBarIcon: createTabIcon(HeadphonesRoundIcon, HeadphonesRoundBoldIcon)
+    },
+    { name: 'Profile', component: getScreen('Profile'), tabBarIcon: createTabIcon(UserCircleIcon, UserCircleBoldIcon) }
 ];
 
 function renderTabBar(props) {
@@ -42,7 +50,12 @@ export function HomeTabs() {
     return (
         <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
             {TABS.map(({ name, component, tabBarIcon }) => (
-                <Tab.Screen key={name} name={name} component={component} options={{ title: t(`app.tabs.${name}`), tabBarIcon }} />
+                <Tab.Screen
+                    key={name}
+                    name={name}
+                    component={component}
+                    options={{ title: t(`app.tabs.${name}`), tabBarIcon }}
+                />
             ))}
         </Tab.Navigator>
     );

@@ -1,25 +1,7 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { onlineManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
-import { useIsOnline } from './connectivity';
-
-/** Returns `{ isRefreshing, onRefresh }` for pull to refresh. Background refetches show no spinner. */
-export function usePullToRefresh(refresh) {
-    const [isRefreshing, setIsRefreshing] = useState(false);
-    const isOnline = useIsOnline();
-
-    async function onRefresh() {
-        setIsRefreshing(true);
-        try {
-            await refresh();
-        } finally {
-            setIsRefreshing(false);
-        }
-    }
-
-    // A refetch that started offline stays paused until the connection returns.
-    return { isRefreshing: isRefreshing && isOnline, onRefresh };
-}
+import { probeServer } from './connectivity';
 
 /**
  * Reads a keyset-paged list. Other options go to `useInfiniteQuery`.
@@ -40,20 +22,15 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
     });
     const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
-    const pullToRefresh = usePullToRefresh(() => {
-        // A refetch reloads every cached page in sequence, and the user is at the top.
-        queryClient.setQueryData(
-            queryKey,
-            (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-            { updatedAt: query.dataUpdatedAt }
-        );
-        return query.refetch();
-    });
-
-    function loadNextPage() {
-        if (query.hasNextPage && !query.isFetchingNextPage) {
-            query.fetchNextPage();
+    async function refreshFirstPage() {
+        // A refetch that starts offline stays paused, and the spinner with it.
+        if (!onlineManager.isOnline()) {
+            probeServer();
+            return;
         }
+        // A refetch reloads every cached page in sequence, and the user is at the top.
+        queryClient.setQueryData(queryKey, (data) => keepFirstPages(data, 1), { updatedAt: query.dataUpdatedAt });
+        await query.refetch();
     }
 
     return {
@@ -61,12 +38,21 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
         items,
         listProps: {
             data: items,
-            ...pullToRefresh,
-            onLoadMore: loadNextPage,
-            isLoadingMore: query.isFetchingNextPage,
-            hasLoadMoreFailed: query.isFetchNextPageError
+            onRefresh: refreshFirstPage,
+            onLoadMore: () => query.fetchNextPage(),
+            hasNextPage: query.hasNextPage,
+            isFetchingNextPage: query.isFetchingNextPage,
+            isFetchNextPageError: query.isFetchNextPageError
         }
     };
+}
+
+/** Truncates a paged query's data. Other data is returned unchanged. */
+export function keepFirstPages(data, pageCount) {
+    if (!data?.pageParams) {
+        return data;
+    }
+    return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
 }
 
 /** Applies `updateItems` to the items of each page of a paged query's data, for `setQueriesData`. */

@@ -4,6 +4,8 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { isTransientError } from 'Api/ApiError';
 
+import { keepFirstPages } from './pagedQuery';
+
 // Change it when a persisted response changes shape: the next launch then discards the old cache.
 const CACHE_VERSION = '1';
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
@@ -20,17 +22,9 @@ function shouldRetry(failureCount, error) {
 }
 
 function shouldPersist({ meta, state }) {
-    return Boolean(meta?.isPersisted) && state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
-}
-
-function truncatePages(data) {
-    if (!data?.pageParams) {
-        return data;
-    }
-    return {
-        pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, PERSISTED_PAGE_COUNT)
-    };
+    return (
+        Boolean(meta?.isPersisted) && state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS
+    );
 }
 
 export function clearPersistedCache() {
@@ -58,7 +52,10 @@ export function createSessionCache() {
             persister: createAsyncStoragePersister({ storage }),
             buster: CACHE_VERSION,
             maxAge: CACHE_LIFETIME_MS,
-            dehydrateOptions: { shouldDehydrateQuery: shouldPersist, serializeData: truncatePages }
+            dehydrateOptions: {
+                shouldDehydrateQuery: shouldPersist,
+                serializeData: (data) => keepFirstPages(data, PERSISTED_PAGE_COUNT)
+            }
         },
         close() {
             isClosed = true;
