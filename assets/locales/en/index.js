@@ -4,6 +4,7 @@ import countryFieldStrings from './countryField.json';
 import deviceStrings from './device.json';
 import gameStrings from './game.json';
 import languagePickerStrings from './languagePicker.json';
+import lfgCardStrings from './lfgCard.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
@@ -18,6 +19,7 @@ export default {
     device: deviceStrings,
     game: gameStrings,
     languagePicker: languagePickerStrings,
+    lfgCard: lfgCardStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
     rankRangeSlider: rankRangeSliderStrings,

@@ -9,6 +9,7 @@ export * from './ErrorToast';
 export * from './Flag';
 export * from './HomeHeader';
 export * from './LanguagePicker';
+export * from './LfgCard';
 export * from './OfflineBanner';
 export * from './OnboardingHeader';
 export * from './PlayerRow';
