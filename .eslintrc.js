@@ -37,7 +37,7 @@ module.exports = {
     root: true,
     extends: ['@react-native', 'plugin:react/jsx-runtime', 'plugin:react-native-a11y/basic'],
     plugins: ['import', 'i18next'],
-    parserOptions: { sourceType: 'module' },
+    parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     env: { es2022: true },
     ignorePatterns: ['build/', 'server/', '*.d.ts'],
     settings: {

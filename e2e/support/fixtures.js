@@ -11,10 +11,10 @@ export { expect };
 export const test = base.extend({
     /** A client of the API without a session. Each test starts with an empty database. */
     api: [
-        async ({ playwright }, use) => {
+        async ({ playwright }, provide) => {
             const api = await playwright.request.newContext({ baseURL: API_URL, failOnStatusCode: true });
             await api.delete('/dev/data');
-            await use(api);
+            await provide(api);
             await api.dispose();
         },
         { auto: true }
@@ -24,8 +24,8 @@ export const test = base.extend({
      * `createPlayer(columns)` returns `{ id, handle, email, token, api }` of a user with a profile, where `api` sends the
      * user's token. The handle of an existing user, such as a seeded one, returns that user.
      */
-    createPlayer: async ({ api, playwright }, use) => {
-        await use(async (columns = {}) => {
+    createPlayer: async ({ api, playwright }, provide) => {
+        await provide(async (columns = {}) => {
             const player = await (await api.post('/dev/players', { data: columns })).json();
             const extraHTTPHeaders = { Authorization: `Bearer ${player.token}` };
             const options = { baseURL: API_URL, failOnStatusCode: true, extraHTTPHeaders };
@@ -37,10 +37,10 @@ export const test = base.extend({
      * `openApp(player, path)` returns the page of a separate phone, signed in as `player`, or signed out without one.
      * A console error on any of these pages fails the test.
      */
-    openApp: async ({ browser }, use) => {
+    openApp: async ({ browser }, provide) => {
         const contexts = [];
         const errors = [];
-        await use(async (player, path = '/') => {
+        await provide(async (player, path = '/') => {
             const localStorage = player ? [{ name: 'sessionToken', value: player.token }] : [];
             const context = await browser.newContext({
                 storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] }
