@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         justifyContent: 'center',
         minWidth: 18,
         minHeight: 18,
-        paddingHorizontal: 5,
+        paddingHorizontal: spacing.xs,
         borderRadius: radii.round,
         backgroundColor: colors.pink
     }

@@ -43,6 +43,7 @@ export function ConfirmSheet({
             isOpen={isOpen}
             onClose={onClose}
             title={title}
+            trailing={false}
             isDismissible={!isPending}
             footer={
                 <>

@@ -8,5 +8,5 @@ export const styles = StyleSheet.create({
     overArt: { backgroundColor: withOpacity(colors.sheetBackground, 0.88) },
     primary: { backgroundColor: colors.surfaceTonal, borderRadius: radii.round },
     disabledGlyph: { opacity: 0.6 },
-    badge: { position: 'absolute', top: 2, right: 1 }
+    badge: { position: 'absolute', top: 0, right: 0 }
 });

@@ -6,6 +6,7 @@ import { spacing } from 'Assets/theme';
 import { useBottomInset } from '../Screen';
 import { useRefreshControl } from '../ScreenScrollView/useRefreshControl';
 import { LoadMoreFooter } from './LoadMoreFooter';
+import { styles } from './styles';
 
 // FlashList's default would leave newly prepended items hidden above the viewport.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -80,7 +81,12 @@ export function PagedList({
             maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
             indicatorStyle='white'
             keyboardShouldPersistTaps='handled'
-            contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom, ...contentContainerStyle }}
+            contentContainerStyle={{
+                ...styles.content,
+                paddingHorizontal: gutter,
+                paddingBottom,
+                ...contentContainerStyle
+            }}
             {...listProps}
         />
     );

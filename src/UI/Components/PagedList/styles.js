@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from 'Assets/theme';
 
 export const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
     footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',

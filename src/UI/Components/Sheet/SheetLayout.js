@@ -48,7 +48,9 @@ export function SheetLayout({
                         />
                     )}
                 </View>
-            ) : null}
+            ) : (
+                <View style={styles.headerSpacer} />
+            )}
             {isScrollable ? (
                 <ScrollView
                     alwaysBounceVertical={false}

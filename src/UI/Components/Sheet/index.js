@@ -15,7 +15,7 @@ const DRAG_THRESHOLD = [-20, 20];
 
 /**
  * A modal bottom sheet as tall as its content, above the keyboard and the home indicator. It has the role `dialog`,
- * named by its title. The backdrop, a drag down and Android's back button close it.
+ * named by its title. The backdrop, a drag down, Android's back button and leaving the screen close it.
  *
  * The children mount on opening and render in a portal. They see the app's providers and the screen's navigation, but
  * no context that the screen provides, such as Formik's.
@@ -25,7 +25,7 @@ const DRAG_THRESHOLD = [-20, 20];
  * @param {() => void} props.onClose Called when the user closes the sheet. It must set `isOpen` to false.
  * @param {string} [props.title]
  * @param {string} [props.label] The accessible name of a sheet without a title.
- * @param {import('react').ReactNode} [props.trailing] At the right of the title. Defaults to a Close button.
+ * @param {import('react').ReactNode} [props.trailing] At the right of the title. Defaults to Close; false omits it.
  * @param {import('react').ReactNode} [props.footer] Pinned under the body.
  * @param {boolean} [props.isScrollable] Pass false for a body with its own list, which then gets no gutters.
  *     Import that list from react-native-gesture-handler.
@@ -39,8 +39,8 @@ export function Sheet({ isOpen, ...sheetProps }) {
 }
 
 function OpenSheet({ onClose, isDismissible = true, ...layoutProps }) {
-    const { modalRef, handleDismiss, requestClose } = useSheet({ onClose, isDismissible });
     const navigation = useContext(NavigationContext);
+    const { modalRef, handleDismiss, requestClose } = useSheet({ onClose, isDismissible, navigation });
     const { top } = useSafeAreaInsets();
 
     return (

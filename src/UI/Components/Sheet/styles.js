@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
         paddingRight: spacing.xs,
         marginBottom: spacing.xs
     },
+    headerSpacer: { height: spacing.md },
     title: { flex: 1 },
     body: { flexGrow: 1, flexShrink: 1 },
     content: { gap: spacing.xl, paddingHorizontal: spacing.gutter },

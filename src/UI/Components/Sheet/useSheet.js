@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /** Presents the modal while the calling component is mounted. */
-export function useSheet({ onClose, isDismissible }) {
+export function useSheet({ onClose, isDismissible, navigation }) {
     const modalRef = useRef(null);
     const isMountedRef = useRef(false);
 
@@ -35,6 +35,10 @@ export function useSheet({ onClose, isDismissible }) {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
         return () => subscription.remove();
     }, []);
+
+    // The portal is above the navigator, so the sheet would otherwise cover the next screen.
+    const handleBlur = useEffectEvent(onClose);
+    useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
     // The modal also reports the end of a closing that the parent started, when another sheet may already be open.
     function handleDismiss() {

@@ -5,7 +5,7 @@ import { Icon, Text } from 'UI/Primitives';
 import { styles } from './styles';
 
 /**
- * A small read-only label. Put tags in a row: in a column one stretches.
+ * A small read-only label. Put tags in a wrapping row: without wrapping they truncate, and in a column they stretch.
  *
  * @param {object} props
  * @param {string} [props.label]

@@ -66,7 +66,7 @@ export function TextField({
     const [isFocused, setIsFocused] = useState(false);
     // In a sheet's portal, `value` arrives one commit late. Showing the typed text for that commit keeps the cursor still.
     const [typedText, setTypedText] = useState(null);
-    useEffect(() => setTypedText(null), [typedText]);
+    useEffect(() => setTypedText((latestText) => (latestText === typedText ? null : latestText)), [typedText]);
 
     function handleChangeText(text) {
         setTypedText(text);
