@@ -1,0 +1,5 @@
+"""Every feature that adds frames, events or handlers to the WebSocket. Handlers run in this order."""
+
+from offangle.conversations.socket import SOCKET_FEATURE as CONVERSATIONS_FEATURE
+
+SOCKET_FEATURES = [CONVERSATIONS_FEATURE]
