@@ -20,9 +20,11 @@ from offangle.notifications.router import router as notifications_router
 from offangle.passkeys.router import router as passkeys_router
 from offangle.posts.router import router as posts_router
 from offangle.profiles.router import router as profiles_router
+from offangle.realtime.features import register_socket_features
 from offangle.realtime.router import router as realtime_router
 from offangle.relationships.router import router as relationships_router
 from offangle.rooms.router import router as rooms_router
+from offangle.socket_features import SOCKET_FEATURES
 from offangle.stats.router import router as stats_router
 from offangle.store.router import router as store_router
 from offangle.system.router import router as system_router
@@ -75,6 +77,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
+    register_socket_features(app, SOCKET_FEATURES)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -108,6 +108,32 @@ def upgrade() -> None:
     op.create_index(op.f("ix_consent_requests_expires_at"), "consent_requests", ["expires_at"], unique=False)
     op.create_index(op.f("ix_consent_requests_user_id"), "consent_requests", ["user_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("direct", "group", "room", name="conversationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("first_user_id < second_user_id", name=op.f("ck_conversations_users_are_sorted")),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_conversations_first_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_conversations_second_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id", "second_user_id", name=op.f("uq_conversations_first_user_id_second_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False)
+    op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("followed_id", sa.Uuid(), nullable=False),
@@ -250,6 +276,25 @@ def upgrade() -> None:
         op.f("ix_comments_post_id_created_at_id"), "comments", ["post_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("joined_after_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
+    op.create_table(
         "likes",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -259,11 +304,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("text", "game_name", name="messagekind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("messages")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
+    op.drop_table("conversation_members")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
@@ -282,6 +351,8 @@ def downgrade() -> None:
     op.drop_table("game_accounts")
     op.drop_index(op.f("ix_follows_followed_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_consent_requests_user_id"), table_name="consent_requests")
     op.drop_index(op.f("ix_consent_requests_expires_at"), table_name="consent_requests")
     op.drop_table("consent_requests")

@@ -4,10 +4,11 @@ from fastapi_users.authentication.transport.bearer import BearerResponse
 from offangle.auth import codes
 from offangle.auth.dependencies import SessionStrategy, SessionToken, SignedInUser
 from offangle.auth.schemas import SessionCreate, SignInCodeCreate
-from offangle.auth.sessions import session_backend
+from offangle.auth.sessions import hash_token, session_backend
 from offangle.core.dependencies import ClientAddress, Context, DatabaseSession
 from offangle.core.errors import InvalidInputError
 from offangle.core.rate_limits import RateLimit
+from offangle.realtime.publishing import close_sockets
 from offangle.users.service import get_or_create_user
 
 CODES_PER_EMAIL = RateLimit("codes_per_email", "5/15 minutes;15/day")
@@ -48,7 +49,8 @@ async def create_session(
 
 @router.delete("/sessions/current", status_code=204)
 async def delete_session(
-    user: SignedInUser, token: SessionToken, strategy: SessionStrategy, session: DatabaseSession
+    user: SignedInUser, token: SessionToken, strategy: SessionStrategy, session: DatabaseSession, context: Context
 ) -> None:
     await strategy.destroy_token(token, user)
     await session.commit()
+    await close_sockets(context, user.id, hash_token(token))

@@ -33,7 +33,9 @@ async def get_or_create_direct_chat(session: AsyncSession, *, user_id: UUID, oth
     await require_contactable(session, inviter_id=user_id, user_ids=[other_id])
     user_columns = {"first_user_id": min(user_id, other_id), "second_user_id": max(user_id, other_id)}
     await session.execute(
-        insert(Conversation).values(kind=ConversationKind.DIRECT, updated_at=now, **user_columns).on_conflict_do_nothing()
+        insert(Conversation)
+        .values(kind=ConversationKind.DIRECT, updated_at=now, **user_columns)
+        .on_conflict_do_nothing()
     )
     conversation_id = (await session.scalars(select(Conversation.id).filter_by(**user_columns))).one()
     await membership.add_members(session, conversation_id=conversation_id, user_ids=[user_id, other_id], now=now)
@@ -92,7 +94,9 @@ async def leave_group(session: AsyncSession, *, conversation_id: UUID, member_id
 
 async def leave_all_chats(session: AsyncSession, user_id: UUID) -> set[UUID]:
     """Prepare the deletion of `user_id`. Return the users who need a `ResyncEvent` after the commit."""
-    own_chat_ids = select(Conversation.id).join(ConversationMember).where(ConversationMember.user_id == user_id, IS_CHAT)
+    own_chat_ids = (
+        select(Conversation.id).join(ConversationMember).where(ConversationMember.user_id == user_id, IS_CHAT)
+    )
     contact_ids = await session.scalars(
         select(ConversationMember.user_id).where(ConversationMember.conversation_id.in_(own_chat_ids.correlate(None)))
     )

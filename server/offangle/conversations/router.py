@@ -1,4 +1,4 @@
-"""`/chats` holds what only direct chats and groups have. `/conversations` also serves rooms. Sending uses the socket."""
+"""`/chats` serves direct chats and groups, and `/conversations` rooms as well. Sending uses the socket."""
 
 from typing import Annotated
 from uuid import UUID
@@ -83,7 +83,9 @@ async def list_chats(
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[ChatRead]:
-    return await chat_list.list_chats(session, member_id=user.id, kind=kind, cursor=cursor, limit=limit, now=context.now)
+    return await chat_list.list_chats(
+        session, member_id=user.id, kind=kind, cursor=cursor, limit=limit, now=context.now
+    )
 
 
 @router.get("/chats/unread-count")

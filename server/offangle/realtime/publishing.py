@@ -25,7 +25,7 @@ class Envelope(BaseModel):
 
 def get_channel_name(context: AppContext) -> str:
     # Redis pub/sub ignores the database index, so deployments that share a server would otherwise share events.
-    return f"socket_events:{context.redis.get_connection_kwargs().get('db', 0)}"
+    return f"socket_events:{context.redis.connection_pool.connection_kwargs.get('db', 0)}"
 
 
 async def publish_envelope(context: AppContext, envelope: Envelope) -> None:

@@ -4,6 +4,7 @@ import asyncio
 import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from typing import Any
 
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException
 from fastapi.websockets import WebSocketState
@@ -103,7 +104,8 @@ async def serve_connection(connection: Connection, protocol: SocketProtocol) -> 
     coroutines = (read_frames(connection, protocol), connection.write_events(), send_pings(connection))
     tasks = list(map(asyncio.create_task, coroutines))
     try:
-        await asyncio.wait([*tasks, connection.close_code], return_when=asyncio.FIRST_COMPLETED)
+        futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
+        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         # Waiting for the lock lets a running handler finish, so that none is cancelled between commit and publish.
         async with connection.handler_lock:

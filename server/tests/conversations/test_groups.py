@@ -104,7 +104,9 @@ async def test_last_member_to_leave_deletes_the_group(session, player, friend, t
     assert await session.scalar(select(func.count()).select_from(Conversation)) == 0
 
 
-async def test_deleting_a_user_keeps_only_groups_with_other_members(session, player, friend, teammate, chat_id, group_id):
+async def test_deleting_a_user_keeps_only_groups_with_other_members(
+    session, player, friend, teammate, chat_id, group_id
+):
     await leave_group(friend, await create_group(player, friend))
 
     contact_ids = await leave_all_chats(session, player.user.id)
