@@ -27,3 +27,9 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+
+// Its scroll views set state in a timer after mounting, outside any act() scope.
+jest.mock('react-native-gesture-handler', () => {
+    const { FlatList, ScrollView } = require('react-native');
+    return { ...jest.requireActual('react-native-gesture-handler'), FlatList, ScrollView };
+});
