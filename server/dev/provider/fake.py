@@ -79,12 +79,12 @@ class FakeGameProvider:
         return FakeAccount(**{"created_at": self._clock.now, **options})
 
     async def find_account(self, player_id: str) -> FakeAccount | None:
-        document = await self._redis.hget(ACCOUNTS_KEY, player_id)
+        document = await self._redis.hget(ACCOUNTS_KEY, player_id)  # type: ignore[misc]
         return FakeAccount.model_validate_json(document) if document else None
 
     async def issue_tokens(self, account: FakeAccount) -> ConsentResult:
         """Return what a completed consent for `account` returns."""
-        await self._redis.hset(ACCOUNTS_KEY, account.player_id, account.model_dump_json())
+        await self._redis.hset(ACCOUNTS_KEY, account.player_id, account.model_dump_json())  # type: ignore[misc]
         expires_at = self._clock.now + ACCESS_TOKEN_LIFETIME
         tokens = ProviderTokens(
             access_token=TokenClaims(account=account, expires_at=expires_at).model_dump_json(),
@@ -130,7 +130,7 @@ class FakeGameProvider:
 
     async def refresh_access_token(self, refresh_token: str) -> ProviderTokens:
         claims = await self._verify_token(refresh_token)
-        if not await self._redis.sadd(SPENT_TOKENS_KEY, claims.nonce):
+        if not await self._redis.sadd(SPENT_TOKENS_KEY, claims.nonce):  # type: ignore[misc]
             raise TokenRejectedError("refresh_token was already used")
         return (await self.issue_tokens(claims.account)).tokens
 

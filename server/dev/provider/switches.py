@@ -49,21 +49,21 @@ class Switches:
         key = f"{KEY_PREFIX}:{name}"
         if player_id == ALL_ACCOUNTS:
             await self._redis.delete(key)
-        await self._redis.hset(key, player_id, value)
+        await self._redis.hset(key, player_id, value)  # type: ignore[misc]
 
     async def _get_value(self, name: str, player_id: str) -> str | None:
-        own_value, shared_value = await self._redis.hmget(f"{KEY_PREFIX}:{name}", [player_id, ALL_ACCOUNTS])
+        own_value, shared_value = await self._redis.hmget(f"{KEY_PREFIX}:{name}", [player_id, ALL_ACCOUNTS])  # type: ignore[misc]
         value: str | None = shared_value if own_value is None else own_value
         return value
 
     async def _record_event(self, name: str, player_id: str) -> None:
-        await self._redis.rpush(f"{KEY_PREFIX}:{name}:{player_id}", self._clock.now.isoformat())
+        await self._redis.rpush(f"{KEY_PREFIX}:{name}:{player_id}", self._clock.now.isoformat())  # type: ignore[misc]
 
     async def _list_events(self, name: str, account: FakeAccount) -> list[datetime]:
         """Return the times of the events since the account was created, oldest first."""
         times = [
             datetime.fromisoformat(value)
             for scope in (account.player_id, ALL_ACCOUNTS)
-            for value in await self._redis.lrange(f"{KEY_PREFIX}:{name}:{scope}", 0, -1)
+            for value in await self._redis.lrange(f"{KEY_PREFIX}:{name}:{scope}", 0, -1)  # type: ignore[misc]
         ]
         return sorted(time for time in times if time >= account.created_at)

@@ -52,9 +52,9 @@ class GameProvider(Protocol):
     async def get_match_detail(self, credentials: PlayerCredentials, match_id: str) -> Match: ...
 
     async def get_content(self) -> Content:
-        """Return acts, agents and maps. The provider caches them."""
+        """Return acts, agents and maps. They are cached, and an outage yields the last copy or the built-in names."""
         ...
 
     async def get_item_catalog(self) -> ItemCatalog:
-        """Return every known store item and bundle, or an empty catalog. The provider caches it."""
+        """Return the store items and bundles. They are cached, and an outage yields the last copy or fewer items."""
         ...

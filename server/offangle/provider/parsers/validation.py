@@ -34,7 +34,7 @@ Text = Annotated[
     BeforeValidator(lambda value: "" if value is None else value),
     AfterValidator(lambda value: value.replace("\x00", "")),
 ]
-ImageUrl = Annotated[str, StringConstraints(max_length=MAX_URL_LENGTH, pattern=r"^[^\x00]*$")]
+ImageUrl = Annotated[str, StringConstraints(max_length=MAX_URL_LENGTH, pattern=r"^https?://[^\x00]+$")]
 NullableList = Annotated[
     list[ItemT], BeforeValidator(lambda value: [] if value is None else value), Field(default_factory=list)
 ]
