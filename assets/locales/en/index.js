@@ -1,29 +1,39 @@
 import appStrings from './app.json';
 import controlsStrings from './controls.json';
 import countryFieldStrings from './countryField.json';
+import createProfileStrings from './createProfile.json';
 import deviceStrings from './device.json';
+import editProfileStrings from './editProfile.json';
 import gameStrings from './game.json';
 import languagePickerStrings from './languagePicker.json';
 import lfgCardStrings from './lfgCard.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
+import profileFormStrings from './profileForm.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
+import signInStrings from './signIn.json';
 import statTileStrings from './statTile.json';
 import timeStrings from './time.json';
+import verifyCodeStrings from './verifyCode.json';
 
 export default {
     app: appStrings,
     controls: controlsStrings,
     countryField: countryFieldStrings,
+    createProfile: createProfileStrings,
     device: deviceStrings,
+    editProfile: editProfileStrings,
     game: gameStrings,
     languagePicker: languagePickerStrings,
     lfgCard: lfgCardStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
+    profileForm: profileFormStrings,
     rankRangeSlider: rankRangeSliderStrings,
     rankSummaryCard: rankSummaryCardStrings,
+    signIn: signInStrings,
     statTile: statTileStrings,
-    time: timeStrings
+    time: timeStrings,
+    verifyCode: verifyCodeStrings
 };

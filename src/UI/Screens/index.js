@@ -1,0 +1,4 @@
+export * from './CreateProfile';
+export * from './EditProfile';
+export * from './SignIn';
+export * from './VerifyCode';

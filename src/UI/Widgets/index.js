@@ -14,6 +14,7 @@ export * from './OfflineBanner';
 export * from './OnboardingHeader';
 export * from './PlayerRow';
 export * from './ProfileBanner';
+export * from './ProfileForm';
 export * from './QueryFallback';
 export * from './RankEmblem';
 export * from './RankRangeSlider';

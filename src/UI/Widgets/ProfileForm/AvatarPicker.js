@@ -1,0 +1,54 @@
+import { PenIcon } from '@solar-icons/react-native/bold/pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii } from 'Assets/theme';
+import { AVATAR_PRESETS } from 'Constants/profile';
+import { Sheet } from 'UI/Components';
+import { Gradient, Icon, Touchable } from 'UI/Primitives';
+import { Avatar, getAvatarRadius } from '../Avatar';
+import { PresetGrid, usePresetWidth } from './PresetGrid';
+import { styles } from './styles';
+
+/**
+ * The avatar as a button that opens a sheet of presets.
+ *
+ * @param {object} props
+ * @param {{ avatar: string, avatar_url?: string | null }} props.user
+ * @param {(preset: string) => void} props.onChange
+ * @param {number} props.size
+ */
+export function AvatarPicker({ user, onChange, size }) {
+    const { t } = useTranslation();
+    const [isOpen, setIsOpen] = useState(false);
+    const presetSize = usePresetWidth();
+
+    function selectPreset(preset) {
+        setIsOpen(false);
+        onChange(preset);
+    }
+
+    return (
+        <>
+            <Touchable role='button' aria-label={t('profileForm.changeAvatar')} onPress={() => setIsOpen(true)}>
+                <Avatar user={user} size={size} />
+                <View style={styles.editBadge}>
+                    <Gradient gradient='primary' radius={radii.round} />
+                    <Icon icon={PenIcon} size={14} color='background' />
+                </View>
+            </Touchable>
+            <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('profileForm.avatarTitle')}>
+                <PresetGrid
+                    label={t('profileForm.avatarTitle')}
+                    presets={AVATAR_PRESETS}
+                    value={user.avatar_url ? null : user.avatar}
+                    onChange={selectPreset}
+                    getLabel={(avatar) => t(`profileForm.avatars.${avatar}`)}
+                    renderPreset={(avatar) => <Avatar user={{ avatar }} size={presetSize} />}
+                    radius={getAvatarRadius(presetSize)}
+                />
+            </Sheet>
+        </>
+    );
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+
+import { useHandleAvailability } from 'Queries/ownProfile';
+import { HANDLE_SCHEMA } from './profileSchema';
+
+const DEBOUNCE_DELAY_MS = 350;
+
+/**
+ * Asks the server about a well-formed handle once typing pauses.
+ *
+ * @returns {'checking' | 'available' | 'taken' | null} Null for a malformed or unchanged handle, and when the check
+ *     fails. Saving checks again in every case.
+ */
+export function useHandleStatus(handle, savedHandle) {
+    const [debouncedHandle, setDebouncedHandle] = useState(handle);
+    const needsCheck = handle !== savedHandle && HANDLE_SCHEMA.isValidSync(handle);
+    const query = useHandleAvailability(needsCheck && handle === debouncedHandle ? handle : null);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setDebouncedHandle(handle), DEBOUNCE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [handle]);
+
+    if (!needsCheck || query.isError || query.isPaused) {
+        return null;
+    }
+    if (query.isPending) {
+        return 'checking';
+    }
+    return query.data.is_available ? 'available' : 'taken';
+}
