@@ -38,7 +38,7 @@ export default defineConfig({
         {
             ...serverProcess,
             name: 'api',
-            command: `.venv/bin/python -m dev.prepare --empty && .venv/bin/uvicorn dev.main:app --port ${API_PORT} --log-level warning`,
+            command: `.venv/bin/python -m dev.prepare --empty && .venv/bin/uvicorn dev.main:app --port ${API_PORT} --log-level warning --ws-max-size 65536`,
             url: `${API_URL}/health`
         },
         {

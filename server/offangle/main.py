@@ -1,17 +1,24 @@
 """Production entry: `uvicorn offangle.main:app` and `celery --app offangle.main:worker`."""
 
 from offangle.app import create_app
-from offangle.core.context import Services
+from offangle.core.clock import SystemClock
+from offangle.core.context import Services, create_redis
 from offangle.core.jobs import CeleryJobQueue
 from offangle.core.logs import configure_logging
 from offangle.core.settings import Settings
+from offangle.provider.http.provider import HttpGameProvider
+from offangle.provider.http.settings import load_provider_settings
 from offangle.worker import create_worker
 
 settings = Settings()
+provider_settings = load_provider_settings()
 
 
 def create_services() -> Services:
-    return Services(job_queue=CeleryJobQueue(settings.redis_url))
+    services = Services(job_queue=CeleryJobQueue(settings.redis_url))
+    if provider_settings:
+        services.game_provider = HttpGameProvider(provider_settings, create_redis(settings.redis_url), SystemClock())
+    return services
 
 
 configure_logging(settings.log_level)
