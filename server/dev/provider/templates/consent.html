@@ -5,6 +5,7 @@
 <link rel="icon" href="data:,">
 <title>Connect a game account</title>
 <style>
+  :root { color-scheme: dark; }
   * { box-sizing: border-box; }
   body { font: 16px/1.4 system-ui, sans-serif; margin: 0; background: #03052e; color: #f2f2fa; }
   main { max-width: 26rem; margin: 0 auto; padding: 2rem 1rem; }

@@ -69,7 +69,8 @@ class ProviderSettings(EnvironmentSettings):
     catalog_content_tiers_url: FixedUrl | None = None
     catalog_maps_url: FixedUrl | None = None
 
-    timeout_seconds: float = Field(default=10, gt=0, le=60)
+    # The maximum stays below the lifetime of the token refresh lock.
+    timeout_seconds: float = Field(default=10, gt=0, le=30)
 
     @property
     def api_key_headers(self) -> dict[str, str]:
