@@ -246,6 +246,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "account_acts",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("act_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("episode_name", sa.Text(), nullable=True),
+        sa.Column("last_played_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reported_tier", sa.Integer(), nullable=True),
+        sa.Column("match_tier", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("match_tier_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("peak_tier", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["game_accounts.id"], name=op.f("fk_account_acts_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "act_id", name=op.f("pk_account_acts")),
+    )
+    op.create_table(
         "comments",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -305,6 +321,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
+        "matches",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Text(), nullable=False),
+        sa.Column("act_id", sa.Text(), nullable=False),
+        sa.Column("queue", sa.Text(), nullable=False),
+        sa.Column("is_standard", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("map_name", sa.Text(), nullable=True),
+        sa.Column("map_image_url", sa.Text(), nullable=True),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column("agent_role", sa.Text(), nullable=True),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("result", sa.Text(), nullable=False),
+        sa.Column("placement", sa.Integer(), nullable=True),
+        sa.Column("team_score", sa.Integer(), nullable=True),
+        sa.Column("opponent_score", sa.Integer(), nullable=True),
+        sa.Column("is_surrendered", sa.Boolean(), nullable=False),
+        sa.Column("kills", sa.Integer(), nullable=True),
+        sa.Column("deaths", sa.Integer(), nullable=True),
+        sa.Column("assists", sa.Integer(), nullable=True),
+        sa.Column("acs", sa.Float(), nullable=True),
+        sa.Column("headshot_percent", sa.Float(), nullable=True),
+        sa.Column("contents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["game_accounts.id"], name=op.f("fk_matches_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "match_id", name=op.f("pk_matches")),
+    )
+    op.create_index("ix_matches_by_act", "matches", ["account_id", "act_id", "started_at", "match_id"], unique=False)
+    op.create_index(
+        "ix_matches_by_act_and_queue",
+        "matches",
+        ["account_id", "act_id", "queue", "started_at", "match_id"],
+        unique=False,
+    )
+    op.create_index("ix_matches_by_queue", "matches", ["account_id", "queue", "started_at", "match_id"], unique=False)
+    op.create_index("ix_matches_by_time", "matches", ["account_id", "started_at", "match_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -325,16 +379,94 @@ def upgrade() -> None:
         sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
     )
+    op.create_table(
+        "skipped_matches",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Text(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["game_accounts.id"], name=op.f("fk_skipped_matches_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", "match_id", name=op.f("pk_skipped_matches")),
+    )
+    op.create_table(
+        "stat_totals",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("act_id", sa.Text(), nullable=False),
+        sa.Column(
+            "dimension",
+            sa.Enum("overall", "agent", "map", name="dimension", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("queue", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Text(), nullable=False),
+        sa.Column("subject_name", sa.Text(), nullable=True),
+        sa.Column("agent_role", sa.Text(), nullable=True),
+        sa.Column("map_image_url", sa.Text(), nullable=True),
+        sa.Column("listed_count", sa.Integer(), nullable=False),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("wins", sa.Integer(), nullable=False),
+        sa.Column("losses", sa.Integer(), nullable=False),
+        sa.Column("draws", sa.Integer(), nullable=False),
+        sa.Column("kills", sa.Integer(), nullable=False),
+        sa.Column("deaths", sa.Integer(), nullable=False),
+        sa.Column("assists", sa.Integer(), nullable=False),
+        sa.Column("headshots", sa.Integer(), nullable=False),
+        sa.Column("hits", sa.Integer(), nullable=False),
+        sa.Column("rounds_played", sa.Integer(), nullable=False),
+        sa.Column("score", sa.BigInteger(), nullable=False),
+        sa.Column("damage", sa.BigInteger(), nullable=False),
+        sa.Column("kast_rounds", sa.Integer(), nullable=False),
+        sa.Column("first_bloods", sa.Integer(), nullable=False),
+        sa.Column("attack_rounds_played", sa.Integer(), nullable=False),
+        sa.Column("attack_rounds_won", sa.Integer(), nullable=False),
+        sa.Column("attack_kills", sa.Integer(), nullable=False),
+        sa.Column("attack_deaths", sa.Integer(), nullable=False),
+        sa.Column("defense_rounds_played", sa.Integer(), nullable=False),
+        sa.Column("defense_rounds_won", sa.Integer(), nullable=False),
+        sa.Column("defense_kills", sa.Integer(), nullable=False),
+        sa.Column("defense_deaths", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["game_accounts.id"], name=op.f("fk_stat_totals_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "account_id", "act_id", "dimension", "queue", "subject_id", name=op.f("pk_stat_totals")
+        ),
+    )
+    op.create_table(
+        "sync_runs",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resume_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_failed", sa.Boolean(), nullable=False),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("remaining_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["game_accounts.id"], name=op.f("fk_sync_runs_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_sync_runs")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("sync_runs")
+    op.drop_table("stat_totals")
+    op.drop_table("skipped_matches")
     op.drop_table("messages")
+    op.drop_index("ix_matches_by_time", table_name="matches")
+    op.drop_index("ix_matches_by_queue", table_name="matches")
+    op.drop_index("ix_matches_by_act_and_queue", table_name="matches")
+    op.drop_index("ix_matches_by_act", table_name="matches")
+    op.drop_table("matches")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_table("likes")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
+    op.drop_table("account_acts")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")

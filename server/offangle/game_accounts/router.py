@@ -15,6 +15,7 @@ from offangle.game_accounts.schemas import (
     PrimaryAccountWrite,
 )
 from offangle.game_accounts.serializers import build_account, build_account_list
+from offangle.stats.tasks import request_sync
 
 CONSENTS_PER_USER = RateLimit("consents_per_user", "30/hour")
 
@@ -46,6 +47,7 @@ async def complete_consent(
     result = await consent.exchange_code(context, user=user, request=request, code=body.code)
     account = await service.save_account(session, context, user=user, consent=result)
     await session.commit()
+    await request_sync(context, account.id)
     return build_account(account, user, context.now)
 
 
