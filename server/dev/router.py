@@ -11,6 +11,7 @@ from pydantic import AwareDatetime, ConfigDict
 from sqlalchemy import select
 
 from dev.database import delete_all_data
+from dev.game_accounts import router as game_accounts_router
 from dev.mail_inbox import ReceivedMail, list_received_mail
 from dev.provider import router as provider_routes
 from dev.seed import seed_database
@@ -26,6 +27,7 @@ PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [provider_routes
 
 router = APIRouter()
 router.include_router(provider_routes.router)
+router.include_router(game_accounts_router)
 templates = Jinja2Templates(Path(__file__).parent / "templates")
 
 

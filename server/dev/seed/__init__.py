@@ -1,5 +1,6 @@
 from sqlalchemy import exists, select
 
+from dev.seed.game_accounts import seed_game_accounts
 from dev.seed.players import seed_players
 from offangle.core.context import AppContext
 from offangle.users.models import User
@@ -10,4 +11,5 @@ async def seed_database(context: AppContext) -> None:
     async with context.create_session() as session:
         if await session.scalar(select(exists().select_from(User))):
             return
-    await seed_players(context)
+    players = await seed_players(context)
+    await seed_game_accounts(context, players)
