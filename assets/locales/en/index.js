@@ -5,8 +5,10 @@ import createProfileStrings from './createProfile.json';
 import deviceStrings from './device.json';
 import editProfileStrings from './editProfile.json';
 import gameStrings from './game.json';
+import gameAccountsStrings from './gameAccounts.json';
 import languagePickerStrings from './languagePicker.json';
 import lfgCardStrings from './lfgCard.json';
+import linkAccountStrings from './linkAccount.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
 import profileFormStrings from './profileForm.json';
@@ -25,8 +27,10 @@ export default {
     device: deviceStrings,
     editProfile: editProfileStrings,
     game: gameStrings,
+    gameAccounts: gameAccountsStrings,
     languagePicker: languagePickerStrings,
     lfgCard: lfgCardStrings,
+    linkAccount: linkAccountStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
     profileForm: profileFormStrings,

@@ -1,4 +1,6 @@
 export * from './CreateProfile';
 export * from './EditProfile';
+export * from './GameAccounts';
+export * from './LinkAccount';
 export * from './SignIn';
 export * from './VerifyCode';
