@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCurrentUser } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
 import { renderScreen } from 'Test/renderScreen';
-import { CreateProfileScreen } from '..';
+import { CreateProfileScreen } from '../index';
 
 function renderCreateProfile(routes) {
     return renderScreen(CreateProfileScreen, {

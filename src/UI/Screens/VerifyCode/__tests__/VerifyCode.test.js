@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { buildErrorResponse } from 'Test/fakeServer';
 import { renderScreen } from 'Test/renderScreen';
-import { VerifyCodeScreen } from '..';
+import { VerifyCodeScreen } from '../index';
 
 const SESSION = { access_token: 'new-token', token_type: 'bearer' };
 

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { Countdown } from '..';
+import { Countdown } from '../index';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-20T12:00:00Z') }));
 afterEach(() => jest.useRealTimers());

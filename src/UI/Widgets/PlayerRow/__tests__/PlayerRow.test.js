@@ -1,7 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { ServicesProvider } from 'Services';
-import { PlayerRow } from '..';
+import { PlayerRow } from '../index';
 
 const PLAYER = { handle: 'aim_lab7', avatar: 'visor', country: 'DE', rank_tier: 13 };
 

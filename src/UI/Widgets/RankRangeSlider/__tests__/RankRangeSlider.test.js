@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { RankRangeSlider } from '..';
+import { RankRangeSlider } from '../index';
 
 function renderSlider(minTier, maxTier) {
     const onChange = jest.fn();

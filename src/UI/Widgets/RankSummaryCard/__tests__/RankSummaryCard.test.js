@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { RankSummaryCard } from '..';
+import { RankSummaryCard } from '../index';
 
 it('announces the current and peak rank', () => {
     render(<RankSummaryCard currentTier={19} peakTier={21} />);

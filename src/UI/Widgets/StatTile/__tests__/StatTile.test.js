@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { StatTile } from '..';
+import { StatTile } from '../index';
 
 it.each([
     [0.14, 'KDA: 1.62, up 0.14'],
