@@ -143,7 +143,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("follower_id", "followed_id", name=op.f("pk_follows")),
     )
-    op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
+    op.create_index(
+        op.f("ix_follows_followed_id_created_at_follower_id"),
+        "follows",
+        ["followed_id", "created_at", "follower_id"],
+        unique=False,
+    )
     op.create_table(
         "game_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -481,7 +486,7 @@ def downgrade() -> None:
     op.drop_index("uq_game_accounts_primary", table_name="game_accounts", postgresql_where=sa.text("is_primary"))
     op.drop_index(op.f("ix_game_accounts_user_id"), table_name="game_accounts")
     op.drop_table("game_accounts")
-    op.drop_index(op.f("ix_follows_followed_id"), table_name="follows")
+    op.drop_index(op.f("ix_follows_followed_id_created_at_follower_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
     op.drop_table("conversations")

@@ -32,6 +32,7 @@ def build_post(row: Row[Any], now: datetime) -> PostRead:
         text=row.text,
         media=[] if row.hidden_reason else row.media,
         lfg=row.lfg,
+        match=row.match,
         like_count=row.like_count,
         comment_count=row.comment_count,
         is_liked=row.is_liked,

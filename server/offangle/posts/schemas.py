@@ -8,6 +8,7 @@ from pydantic import Field, model_validator
 from offangle.core.schemas import Schema, Text
 from offangle.media.schemas import MediaKeys, MediaRead
 from offangle.posts.models import HiddenReason
+from offangle.stats.schemas import MatchCard, MatchShare
 from offangle.users.schemas import AgentNames, UserSummary
 
 MAX_POST_LENGTH = 2000
@@ -55,11 +56,12 @@ class PostCreate(Schema):
     text: Annotated[Text, Field(max_length=MAX_POST_LENGTH)] = ""
     media_keys: MediaKeys = []
     lfg: LfgCardCreate | None = None
+    match: MatchShare | None = None
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
-        if not (self.text or self.media_keys or self.lfg):
-            raise ValueError("a post needs text, media_keys or lfg")
+        if not (self.text or self.media_keys or self.lfg or self.match):
+            raise ValueError("a post needs text, media_keys, lfg or match")
         return self
 
 
@@ -71,6 +73,7 @@ class PostRead(Schema):
     text: str
     media: list[MediaRead]
     lfg: LfgCardRead | None
+    match: MatchCard | None
     like_count: int
     comment_count: int
     is_liked: bool

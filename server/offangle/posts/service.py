@@ -13,6 +13,7 @@ from offangle.posts.models import ContentState, Like, Post
 from offangle.posts.reading import PostNotFoundError
 from offangle.posts.schemas import LfgCardCreate, LfgCardRead, PostCreate
 from offangle.posts.visibility import is_visible_to
+from offangle.stats.match_cards import build_match_card
 from offangle.users.models import User
 from offangle.users.service import lock_user
 
@@ -52,12 +53,14 @@ async def create_post(session: AsyncSession, *, author: User, body: PostCreate, 
         return existing_id
 
     attached_media = await attach_media(session, owner_id=author.id, keys=body.media_keys)
+    match_card = await build_match_card(session, user_id=author.id, share=body.match) if body.match else None
     post = Post(
         author_id=author.id,
         client_id=body.client_id,
         text=body.text,
         media=[media.model_dump(mode="json") for media in attached_media],
         lfg=build_lfg_card(author, body.lfg).model_dump(mode="json") if body.lfg else None,
+        match=match_card.model_dump(mode="json") if match_card else None,
         created_at=now,
     )
     session.add(post)

@@ -1,5 +1,12 @@
+from enum import StrEnum
+
 from offangle.core.schemas import Schema
 from offangle.users.schemas import UserProfile
+
+
+class FollowDirection(StrEnum):
+    FOLLOWERS = "followers"
+    FOLLOWING = "following"
 
 
 class PlayerProfileRead(Schema):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from offangle.core.database import Base
@@ -9,10 +9,13 @@ from offangle.core.database import Base
 
 class Follow(Base):
     __tablename__ = "follows"
-    __table_args__ = (CheckConstraint("follower_id <> followed_id", name="users_differ"),)
+    __table_args__ = (
+        CheckConstraint("follower_id <> followed_id", name="users_differ"),
+        Index(None, "followed_id", "created_at", "follower_id"),
+    )
 
     follower_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
-    followed_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    followed_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 

@@ -31,11 +31,11 @@ async def list_texts(player, path="/posts", **params):
     return [item["text"] for item in response.raise_for_status().json()["items"]]
 
 
-async def list_all_pages(player, path="/posts", **params):
+async def list_all_pages(player, path="/posts", field_name="text", **params):
     pages = [(await player.client.get(path, params=params)).json()]
     while cursor := pages[-1]["next_cursor"]:
         pages.append((await player.client.get(path, params={**params, "cursor": cursor})).json())
-    return [[item["text"] for item in page["items"]] for page in pages]
+    return [[item[field_name] for item in page["items"]] for page in pages]
 
 
 async def create_block(session, blocker, blocked):
