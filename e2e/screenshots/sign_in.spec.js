@@ -28,8 +28,8 @@ test('create profile', async ({ api, openApp }) => {
 
     await fillProfileForm(page, 'aim_lab7');
     await page.getByRole('checkbox', { name: 'Deutsch' }).click();
-    await page.getByRole('checkbox', { name: 'Astra' }).click();
-    await page.getByRole('checkbox', { name: 'Breach' }).click();
+    await page.getByRole('checkbox', { name: 'Jett' }).click();
+    await page.getByRole('checkbox', { name: 'Omen' }).click();
     await page.getByRole('textbox', { name: 'Handle' }).click();
     await expect(page.getByText('Available')).toBeVisible();
     await saveScreenshot(page, 'create_profile');

@@ -33,3 +33,6 @@ export const AGENTS = [
     { name: 'Waylay', role: 'duelist' },
     { name: 'Yoru', role: 'duelist' }
 ];
+
+/** Agents that pickers list first, covering every role. */
+export const COMMON_AGENTS = ['Jett', 'Omen', 'Sova', 'Killjoy', 'Reyna', 'Sage'];

@@ -22,6 +22,6 @@ export const styles = StyleSheet.create({
         minHeight: sizes.touchTarget,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: spacing.xs
+        paddingHorizontal: 5
     }
 });

@@ -63,9 +63,10 @@ export const PlayerRow = memo(function PlayerRow({ player, onPress, style }) {
             accessible
             aria-label={summary.filter(Boolean).join(', ')}
             onPress={onPress && (() => onPress(player))}
+            padding={9}
             style={[styles.card, style]}
         >
-            <Avatar user={player} size={46} isOnline={isOnline} />
+            <Avatar user={player} size={46} isOnline={isOnline} style={styles.avatar} />
             <View style={styles.details}>
                 <View style={styles.nameRow}>
                     <Text variant='strong' numberOfLines={1} style={styles.handle}>

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     location: { flexDirection: 'row', gap: spacing.cardGap },
     country: { flex: 3 },
     region: { flex: 2 },
-    preview: { gap: spacing.sm, marginTop: 'auto', paddingTop: spacing.sm },
+    preview: { gap: spacing.sm, marginTop: 'auto' },
     editBadge: {
         position: 'absolute',
         right: -4,

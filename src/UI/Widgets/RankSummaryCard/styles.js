@@ -5,8 +5,8 @@ import { colors, spacing } from 'Assets/theme';
 export const PEAK_LABEL_WIDTH = 34;
 
 export const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.xl },
-    details: { flex: 1, gap: spacing.md },
+    card: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    details: { flex: 1, gap: spacing.md, paddingVertical: spacing.xs },
     ranks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
     currentRank: { gap: spacing.xxs },
     peakRank: { alignItems: 'flex-end', gap: spacing.xs },

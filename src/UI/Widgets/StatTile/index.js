@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { spacing } from 'Assets/theme';
 import { Card, Text } from 'UI/Primitives';
 import { formatNumber } from 'Utils/numbers';
 import { styles } from './styles';
@@ -47,7 +48,7 @@ export function StatTile({ value, label, change, changeFractionDigits = 0, style
     });
 
     return (
-        <Card accessible aria-label={summary} style={[styles.tile, style]}>
+        <Card accessible aria-label={summary} padding={spacing.xs} style={[styles.tile, style]}>
             <Text variant='title' numberOfLines={1} adjustsFontSizeToFit>
                 {value}
             </Text>

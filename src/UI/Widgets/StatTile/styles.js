@@ -7,8 +7,7 @@ export const styles = StyleSheet.create({
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: spacing.xs,
-        paddingVertical: 11
+        minHeight: 66
     },
     caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
     change: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

@@ -33,7 +33,7 @@ it('saves the entered profile', async () => {
     const { server } = await renderCreateProfile();
     await fillRequiredFields();
     await pressControl('checkbox', 'Deutsch');
-    await pressControl('checkbox', 'Astra');
+    await pressControl('checkbox', 'Jett');
     await pressControl('button', 'Change avatar');
     await pressControl('radio', 'Fox');
 
@@ -45,7 +45,7 @@ it('saves the entered profile', async () => {
         country: 'AL',
         region: 'EU',
         languages: ['en', 'de'],
-        main_agents: ['Astra'],
+        main_agents: ['Jett'],
         playstyle: 'entry',
         bio: '',
         avatar: 'fox',
@@ -108,11 +108,11 @@ it('reports a handle that was taken after the check', async () => {
 it('disables the other agents after three', async () => {
     await renderCreateProfile();
 
-    await pressControl('checkbox', 'Astra');
-    await pressControl('checkbox', 'Breach');
-    await pressControl('checkbox', 'Brimstone');
+    await pressControl('checkbox', 'Jett');
+    await pressControl('checkbox', 'Omen');
+    await pressControl('checkbox', 'Sova');
 
-    expect(screen.getByRole('checkbox', { name: 'Chamber' })).toBeDisabled();
+    expect(screen.getByRole('checkbox', { name: 'Killjoy' })).toBeDisabled();
 });
 
 it('previews the card from the unsaved values', async () => {
