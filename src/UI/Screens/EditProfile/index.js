@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { radii } from 'Assets/theme';
 import { MAX_BIO_LENGTH } from 'Constants/profile';
 import { useIsOnline } from 'Queries/connectivity';
 import { Button, ConfirmSheet, FieldError, FormScrollView, Screen, ScreenHeader, TextField } from 'UI/Components';
+import { GradientBorder } from 'UI/Primitives';
 import {
     AvatarPicker,
     BannerPicker,
@@ -39,7 +41,10 @@ export function EditProfileScreen() {
                 }
             >
                 <View>
-                    <ProfileBanner banner={form.values.banner} style={styles.banner} />
+                    <View>
+                        <ProfileBanner banner={form.values.banner} style={styles.banner} />
+                        <GradientBorder gradient='cardBorder' radius={radii.card} />
+                    </View>
                     <View style={styles.avatar}>
                         <AvatarPicker
                             user={player}

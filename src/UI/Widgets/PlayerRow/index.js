@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE } from 'Assets/theme';
 import { Card, Text } from 'UI/Primitives';
@@ -15,7 +15,17 @@ import { Flag } from '../Flag';
 import { RankEmblem } from '../RankEmblem';
 import { styles } from './styles';
 
-const MAX_AGENT_TAG_COUNT = 2;
+// Three tags fit on one line when their labels total this many characters, in a window at least this wide.
+const MAX_TAG_CHARACTER_COUNT = 16;
+const MIN_WINDOW_WIDTH_FOR_THREE_TAGS = 385;
+
+/** Returns the one or two agents whose tags fit beside the playstyle's. */
+function selectTaggedAgents(agents, playstyleLabel, windowWidth) {
+    const firstTwo = agents.slice(0, 2);
+    const characterCount = [...firstTwo, playstyleLabel].join('').length;
+    const hasRoom = windowWidth >= MIN_WINDOW_WIDTH_FOR_THREE_TAGS && characterCount <= MAX_TAG_CHARACTER_COUNT;
+    return hasRoom ? firstTwo : agents.slice(0, 1);
+}
 
 /**
  * An emblem above the tier's name.
@@ -47,6 +57,8 @@ export function RankBadge({ tier, size = 38 }) {
 export const PlayerRow = memo(function PlayerRow({ player, onPress, style }) {
     const { t } = useTranslation();
     const { handle, country, playstyle, main_agents: agents = [], last_active_at: lastActiveAt } = player;
+    const { width: windowWidth } = useWindowDimensions();
+    const playstyleLabel = playstyle && formatPlaystyle(playstyle);
     const isOnline = isRecentlyActive(lastActiveAt);
     const activity = isOnline ? t('playerRow.online') : lastActiveAt && formatAge(lastActiveAt);
     const summary = [
@@ -54,7 +66,7 @@ export const PlayerRow = memo(function PlayerRow({ player, onPress, style }) {
         formatTier(player.rank_tier),
         country && getCountryName(country),
         ...agents,
-        playstyle && formatPlaystyle(playstyle),
+        playstyleLabel,
         activity
     ];
 
@@ -77,13 +89,14 @@ export const PlayerRow = memo(function PlayerRow({ player, onPress, style }) {
                         <Text
                             variant='caption'
                             color={isOnline ? 'success' : 'textMuted'}
+                            style={styles.activity}
                             maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
                         >
                             {activity}
                         </Text>
                     ) : null}
                 </View>
-                <PlayerTags agents={agents.slice(0, MAX_AGENT_TAG_COUNT)} playstyle={playstyle} />
+                <PlayerTags agents={selectTaggedAgents(agents, playstyleLabel, windowWidth)} playstyle={playstyle} />
             </View>
             <RankBadge tier={player.rank_tier} />
         </Card>

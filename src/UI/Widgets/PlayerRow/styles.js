@@ -8,5 +8,6 @@ export const styles = StyleSheet.create({
     details: { flex: 1, gap: spacing.xs, marginLeft: spacing.lg, marginRight: spacing.xs },
     nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     handle: { flexShrink: 1 },
+    activity: { flexShrink: 0 },
     rankBadge: { minWidth: 70, alignItems: 'center' }
 });

@@ -8,6 +8,8 @@ import { RankProgressBar } from './RankProgressBar';
 import { styles } from './styles';
 
 const MAX_NARROW_WINDOW_WIDTH = 380;
+// Characters. "Ascendant 3" at title size leaves no room for the peak rank.
+const MAX_TITLE_LENGTH = 10;
 
 /**
  * The current and peak rank over a bar that runs from Iron to Radiant.
@@ -33,14 +35,16 @@ export function RankSummaryCard({ currentTier, peakTier, currentLabel, style }) 
             style={[styles.card, style]}
         >
             <Glow size={180} color={getRank(currentTier).color} opacity={0.26} x={54} />
-            <RankEmblem tier={currentTier} size={isNarrow ? 60 : 84} />
+            <RankEmblem tier={currentTier} size={isNarrow ? 52 : 84} />
             <View style={styles.details}>
                 <View style={styles.ranks}>
                     <View style={styles.currentRank}>
                         <Text variant='overline' color='textSecondary'>
                             {label}
                         </Text>
-                        <Text variant={isNarrow ? 'heading' : 'title'}>{current}</Text>
+                        <Text variant={isNarrow || current.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+                            {current}
+                        </Text>
                     </View>
                     <View style={styles.peakRank}>
                         <Text variant='overline' color='textSecondary'>
