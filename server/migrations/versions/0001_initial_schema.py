@@ -205,6 +205,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('unattached', 'released')"),
     )
     op.create_table(
+        "notification_opt_outs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "like",
+                "comment",
+                "follow",
+                "chat_invitation",
+                "wishlist_item",
+                "message",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_opt_outs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_notification_opt_outs")),
+    )
+    op.create_table(
         "posts",
         sa.Column("media", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False),
         sa.Column("lfg", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
@@ -315,6 +338,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
     )
     op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_token_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_token_hash"],
+            ["sessions.token_hash"],
+            name=op.f("fk_device_tokens_session_token_hash"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("session_token_hash", name=op.f("uq_device_tokens_session_token_hash")),
+    )
     op.create_table(
         "likes",
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -453,9 +489,76 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("account_id", name=op.f("pk_sync_runs")),
     )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "like",
+                "comment",
+                "follow",
+                "chat_invitation",
+                "wishlist_item",
+                "message",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_notifications_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_notifications_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_notifications_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_notifications_recipient_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "recipient_id", "deduplication_key", name=op.f("uq_notifications_recipient_id_deduplication_key")
+        ),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_comment_id"), "notifications", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_notifications_conversation_id"), "notifications", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_notifications_post_id"), "notifications", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT is_read"))
+    op.drop_index(op.f("ix_notifications_recipient_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_post_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_conversation_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_comment_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_table("sync_runs")
     op.drop_table("stat_totals")
     op.drop_table("skipped_matches")
@@ -467,6 +570,7 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
@@ -478,6 +582,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_author_id_created_at_id"), table_name="posts", postgresql_include=["state"])
     op.drop_table("posts")
+    op.drop_table("notification_opt_outs")
     op.drop_index(
         "ix_media_removable", table_name="media", postgresql_where=sa.text("state IN ('unattached', 'released')")
     )

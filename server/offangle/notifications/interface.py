@@ -1,4 +1,16 @@
+from collections.abc import Collection, Sequence
 from typing import Protocol
 
+from offangle.core.schemas import Schema
 
-class PushSender(Protocol): ...
+
+class PushMessage(Schema):
+    title: str
+    body: str
+    # `type`, and whichever of `actor_id`, `post_id` and `conversation_id` identify the screen that a tap opens.
+    data: dict[str, str]
+
+
+class PushSender(Protocol):
+    async def send(self, device_tokens: Sequence[str], message: PushMessage) -> Collection[str]:
+        """Send `message` to each device. Return the tokens that are no longer registered, which are then deleted."""

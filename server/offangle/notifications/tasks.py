@@ -1,3 +1,66 @@
-from offangle.core.jobs import Job
+from uuid import UUID
 
-JOBS: list[Job] = []
+from sqlalchemy import select
+
+from offangle.core.context import AppContext
+from offangle.core.jobs import Job
+from offangle.notifications.devices import send_push
+from offangle.notifications.interface import PushMessage
+from offangle.notifications.models import Notification, NotificationType
+from offangle.notifications.preferences import accepts_notification
+from offangle.users.models import User
+
+PUSH_TITLES = {
+    NotificationType.LIKE: "{handle} liked your post",
+    NotificationType.COMMENT: "{handle} commented on your post",
+    NotificationType.FOLLOW: "{handle} followed you",
+    NotificationType.CHAT_INVITATION: "{handle} invited you to chat",
+    NotificationType.WISHLIST_ITEM: "A wishlist item is in your store",
+    NotificationType.MESSAGE: "{handle}",
+}
+
+
+def build_push_message(
+    notification_type: NotificationType, handle: str | None, body: str, **target_ids: UUID | None
+) -> PushMessage:
+    data = {"type": notification_type.value} | {name: str(value) for name, value in target_ids.items() if value}
+    return PushMessage(title=PUSH_TITLES[notification_type].format(handle=handle), body=body, data=data)
+
+
+async def push_notification(context: AppContext, notification_id: UUID) -> None:
+    """Push an inbox entry, unless it was read or deleted while the job waited."""
+    query = (
+        select(Notification, User.handle)
+        .outerjoin(User, User.id == Notification.actor_id)
+        .where(Notification.id == notification_id, ~Notification.is_read)
+    )
+    async with context.create_session() as session:
+        row = (await session.execute(query)).one_or_none()
+    if row is None:
+        return
+    notification, handle = row
+    message = build_push_message(
+        notification.type,
+        handle,
+        notification.excerpt,
+        actor_id=notification.actor_id,
+        post_id=notification.post_id,
+        conversation_id=notification.conversation_id,
+    )
+    is_accepted = accepts_notification(notification.type, notification.actor_id)
+    await send_push(context, message, User.id == notification.recipient_id, is_accepted)
+
+
+async def push_chat_message(
+    context: AppContext, conversation_id: UUID, sender_id: UUID, excerpt: str, *recipient_ids: UUID | str
+) -> None:
+    async with context.create_session() as session:
+        handle = await session.scalar(select(User.handle).where(User.id == sender_id))
+    if handle is None:
+        return
+    message = build_push_message(NotificationType.MESSAGE, handle, excerpt, conversation_id=conversation_id)
+    is_accepted = accepts_notification(NotificationType.MESSAGE, sender_id)
+    await send_push(context, message, User.id.in_(recipient_ids), is_accepted)
+
+
+JOBS = [Job(push_notification), Job(push_chat_message)]
