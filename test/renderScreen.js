@@ -1,6 +1,7 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
 
+import { SocketProvider } from 'Api/SocketContext';
 import { AppProviders } from 'App/AppProviders';
 import { NavigationRoot, Stack, STACK_OPTIONS } from 'App/NavigationRoot';
 import { useCurrentUserQuery } from 'Queries/currentUser';
@@ -9,13 +10,18 @@ import { useSession } from 'Queries/session';
 import { buildCurrentUser, buildServerConfig } from './builders';
 import { startFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
+import { startFakeSocketServer } from './fakeSocketServer';
 
 export async function setOnline(isOnline) {
     await act(async () => onlineManager.setOnline(isOnline));
 }
 
 function SignedInGate({ children }) {
-    return useCurrentUserQuery().data ? children : null;
+    const user = useCurrentUserQuery().data;
+    if (!user) {
+        return null;
+    }
+    return user.profile ? <SocketProvider>{children}</SocketProvider> : children;
 }
 
 /**
@@ -26,12 +32,17 @@ function SignedInGate({ children }) {
  * @param {object} [options]
  * @param {object} [options.params] Route params.
  * @param {object} [options.routes] See `startFakeServer`.
+ * @param {object} [options.frameHandlers] See `startFakeSocketServer`, whose result is returned as `socket`.
  * @param {object | null} [options.user] Null renders signed out.
  * @param {object} [options.services] See `createFakeServices`.
  * @returns `onNavigate` is a mock that receives `(routeName, params)`, or `('GO_BACK')`.
  */
-export async function renderScreen(Component, { params, routes, user = buildCurrentUser(), services: overrides } = {}) {
+export async function renderScreen(
+    Component,
+    { params, routes, frameHandlers, user = buildCurrentUser(), services: overrides } = {}
+) {
     const server = startFakeServer({ 'GET /me': user, 'GET /config': buildServerConfig(), ...routes });
+    const socket = startFakeSocketServer(frameHandlers);
     const services = createFakeServices(overrides);
     await services.tokenStore.setToken(user && 'session-token');
     const onNavigate = jest.fn();
@@ -64,5 +75,8 @@ export async function renderScreen(Component, { params, routes, user = buildCurr
         </AppProviders>
     );
     await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled());
-    return { server, services, onNavigate, queryClient };
+    if (user?.profile) {
+        await socket.waitUntilReady();
+    }
+    return { server, socket, services, onNavigate, queryClient };
 }

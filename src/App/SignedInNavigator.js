@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { SocketProvider } from 'Api/SocketContext';
+import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
 
 import { HomeTabs } from './HomeTabs';
@@ -32,7 +34,17 @@ function UserNavigator({ hasProfile }) {
         );
     }
     return (
-        <NavigationRoot linking={LINKING} initialState={isNewUser ? ONBOARDING_STATE : undefined}>
+        <SocketProvider>
+            <MainNavigator initialState={isNewUser ? ONBOARDING_STATE : undefined} />
+        </SocketProvider>
+    );
+}
+
+function MainNavigator({ initialState }) {
+    useChatEvents();
+
+    return (
+        <NavigationRoot linking={LINKING} initialState={initialState}>
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name='Home' component={HomeTabs} />
                 {STACK_ROUTES.map((name) => (

@@ -17,6 +17,7 @@ export * from './LinkBadge';
 export * from './NoAccountState';
 export * from './OfflineBanner';
 export * from './OnboardingHeader';
+export * from './OpenDirectChat';
 export * from './PlayerRow';
 export * from './PrivacyNote';
 export * from './ProfileBanner';
