@@ -1,5 +1,6 @@
 """Every feature that adds frames, events or handlers to the WebSocket. Handlers run in this order."""
 
 from offangle.conversations.socket import SOCKET_FEATURE as CONVERSATIONS_FEATURE
+from offangle.notifications.socket import SOCKET_FEATURE as NOTIFICATIONS_FEATURE
 
-SOCKET_FEATURES = [CONVERSATIONS_FEATURE]
+SOCKET_FEATURES = [CONVERSATIONS_FEATURE, NOTIFICATIONS_FEATURE]
