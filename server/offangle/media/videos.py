@@ -57,10 +57,10 @@ def remux_video(source: BinaryIO, output_path: Path) -> None:
         output_streams = {stream.index: output.add_stream_from_template(stream, opaque=True) for stream in streams}
         output.streams.video[0].codec_tag = VIDEO_CODEC_TAGS[get_codec_name(streams[0])]
         output.start_encoding()
-        for packet in container.demux(streams):
+        for packet in container.demux(tuple(streams)):
             # Each stream ends with an empty packet.
             if packet.size:
-                packet.stream = output_streams[packet.stream.index]
+                packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
 
 
