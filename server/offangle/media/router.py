@@ -11,7 +11,7 @@ from offangle.media.downloads import MediaNotFoundError, build_file_response
 from offangle.media.files import CONTENT_TYPES, MediaFile
 from offangle.media.images import convert_avatar
 from offangle.media.models import Media, MediaKind, MediaState
-from offangle.media.request_body import MAX_UPLOAD_BODY_BYTES, UPLOAD_OPENAPI, receive_file
+from offangle.media.request_body import UPLOAD_OPENAPI, UPLOAD_ROUTE_BODY_LIMIT, receive_file
 from offangle.media.schemas import MediaKey, MediaRead
 from offangle.media.signed_urls import is_signature_valid
 from offangle.media.uploads import create_media
@@ -58,7 +58,7 @@ async def get_media_file(
     return await build_file_response(context, media, file, request.headers)
 
 
-@router.post("/media", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=UPLOAD_OPENAPI)
+@router.post("/media", status_code=201, max_body_size=UPLOAD_ROUTE_BODY_LIMIT, openapi_extra=UPLOAD_OPENAPI)
 async def upload_media(
     request: Request, user: UnbannedUser, session: DatabaseSession, context: Context, kind: MediaKind = MediaKind.IMAGE
 ) -> MediaRead:
@@ -72,7 +72,7 @@ async def upload_media(
         return await create_media(context, owner_id=user.id, kind=kind, source=source)
 
 
-@router.put("/me/avatar", max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=UPLOAD_OPENAPI)
+@router.put("/me/avatar", max_body_size=UPLOAD_ROUTE_BODY_LIMIT, openapi_extra=UPLOAD_OPENAPI)
 async def upload_avatar(
     request: Request, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> CurrentUserRead:

@@ -1,5 +1,6 @@
 """The object store that holds media files: a directory or an S3 bucket."""
 
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
@@ -24,6 +25,8 @@ READ_TIMEOUT = timedelta(seconds=20)
 REQUEST_TIMEOUT = timedelta(minutes=15)
 RETRY_TIMEOUT = timedelta(seconds=10)
 MAX_RETRIES = 2
+# A storage error quotes the object's path, whose user id and media key must stay out of the log.
+ID_PATTERN = re.compile(r"[0-9a-f-]{32,}")
 
 logger = structlog.get_logger()
 
@@ -35,7 +38,13 @@ def open_storage(storage_url: str) -> Storage:
         return LocalStore(Path(storage_url).resolve(), mkdir=True, automatic_cleanup=True)
     return S3Store.from_url(
         storage_url,
-        client_options={"connect_timeout": CONNECT_TIMEOUT, "read_timeout": READ_TIMEOUT, "timeout": REQUEST_TIMEOUT},
+        client_options={
+            # Applies only when AWS_ENDPOINT_URL itself starts with http://.
+            "allow_http": True,
+            "connect_timeout": CONNECT_TIMEOUT,
+            "read_timeout": READ_TIMEOUT,
+            "timeout": REQUEST_TIMEOUT,
+        },
         retry_config={"max_retries": MAX_RETRIES, "retry_timeout": RETRY_TIMEOUT},
     )
 
@@ -46,8 +55,7 @@ def use_storage(context: AppContext) -> Iterator[Storage]:
     try:
         yield open_storage(context.settings.media_storage_url)
     except StorageError as error:
-        # The error's text quotes the object's path, which holds a user id and a media key.
-        logger.error("media_storage_failed", error=type(error).__name__)
+        logger.error("media_storage_failed", error=ID_PATTERN.sub("<id>", str(error).partition("\n")[0]))
         raise UnavailableError("media_storage_unavailable", "media storage failed; retry the request") from error
 
 

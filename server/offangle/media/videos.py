@@ -21,9 +21,15 @@ VIDEO_CODEC_TAGS = {"h264": "avc1", "hevc": "hvc1"}
 AUDIO_CODECS = {"aac", "mp3"}
 DECODER_OPTIONS = {"threads": "1", "max_pixels": str(MAX_FRAME_PIXELS)}
 
+# Some phones append data that is no box, so only these must be complete.
+MEDIA_BOX_TYPES = {b"moov", b"moof", b"mdat"}
+# Means that a 64-bit size follows the box type.
+EXTENDED_BOX_SIZE = 1
+MAX_CHECKED_BOX_COUNT = 20_000
+
 
 def get_codec_name(stream: Stream) -> str:
-    return stream.codec_context.codec.canonical_name if stream.codec_context else "unknown"
+    return stream.cctx.codec.canonical_name if stream.cctx else "unknown"
 
 
 def select_streams(container: InputContainer) -> list[Stream]:
@@ -35,16 +41,30 @@ def select_streams(container: InputContainer) -> list[Stream]:
     if get_codec_name(video) not in VIDEO_CODEC_TAGS or (container.streams.audio and not audio_streams):
         codecs = [get_codec_name(stream) for stream in (video, *container.streams.audio[:1])]
         raise InvalidInputError("video_codec_unsupported", f"codecs={codecs} must be H.264 or HEVC with AAC or MP3")
-    if video.width * video.height > MAX_FRAME_PIXELS:
-        raise InvalidInputError("video_too_many_pixels", f"size={video.width}x{video.height} exceeds 4K")
+    if video.cctx.width * video.cctx.height > MAX_FRAME_PIXELS:
+        raise InvalidInputError("video_too_many_pixels", f"size={video.cctx.width}x{video.cctx.height} exceeds 4K")
     return [video, *audio_streams[:1]]
 
 
-def remux_video(source: BinaryIO, output_path: Path) -> None:
+def require_complete_mp4(source: BinaryIO) -> None:
+    """Check the sizes of the top-level boxes, because FFmpeg reads a truncated file as a shorter or silent clip."""
     file_size = source.seek(0, os.SEEK_END)
-    source.seek(4)
-    if source.read(4) != b"ftyp":
-        raise InvalidInputError("video_format_unsupported", "the file does not start with an mp4 header")
+    offset = 0
+    for _ in range(MAX_CHECKED_BOX_COUNT):
+        source.seek(offset)
+        box_size, box_type = int.from_bytes(source.read(4)), source.read(4)
+        if offset == 0 and box_type != b"ftyp":
+            raise InvalidInputError("video_format_unsupported", "the file does not start with an mp4 header")
+        if box_size == EXTENDED_BOX_SIZE:
+            box_size = int.from_bytes(source.read(8))
+        offset += box_size
+        if offset > file_size and box_type in MEDIA_BOX_TYPES:
+            raise InvalidInputError("video_damaged", f"box_type={box_type!r} ends past file_size={file_size}")
+        if box_size == 0 or offset >= file_size:
+            return
+
+
+def remux_video(source: BinaryIO, output_path: Path) -> None:
     source.seek(0)
     with (
         av.open(source, "r", format="mp4", options=DECODER_OPTIONS) as container,
@@ -52,10 +72,8 @@ def remux_video(source: BinaryIO, output_path: Path) -> None:
         av.open(output_path, "w", format="mp4", options={"movflags": "faststart"}) as output,
     ):
         streams = select_streams(container)
-        if any(entry.pos + entry.size > file_size for stream in streams for entry in stream.index_entries):
-            raise InvalidInputError("video_damaged", f"the video's index points past file_size={file_size}")
         output_streams = {stream.index: output.add_stream_from_template(stream, opaque=True) for stream in streams}
-        output.streams.video[0].codec_tag = VIDEO_CODEC_TAGS[get_codec_name(streams[0])]
+        output.streams.video[0].cctx.codec_tag = VIDEO_CODEC_TAGS[get_codec_name(streams[0])]
         output.start_encoding()
         for packet in container.demux(tuple(streams)):
             # Each stream ends with an empty packet.
@@ -75,7 +93,7 @@ def measure_duration_seconds(container: InputContainer) -> float:
 def save_poster(container: InputContainer, output_directory: Path) -> tuple[int, int]:
     """Save a keyframe as the thumbnail, and return the size at which the video is displayed."""
     stream = container.streams.video[0]
-    stream.thread_count = 1
+    stream.cctx.thread_count = 1
     # Clips often fade in from black.
     container.seek((container.duration or 0) // 3)
     frame = next(container.decode(stream), None)
@@ -89,6 +107,7 @@ def save_poster(container: InputContainer, output_directory: Path) -> tuple[int,
 
 
 def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
+    require_complete_mp4(source)
     output_path = output_directory / MediaFile.VIDEO
     try:
         remux_video(source, output_path)

@@ -6,6 +6,7 @@ from tests.media.support import download_image, encode_image, list_stored_files,
 from tests.support import get_error
 
 MEGABYTE = 1024 * 1024
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=x"}
 
 
 async def post_unread_body(client, kind, headers=None):
@@ -15,7 +16,7 @@ async def post_unread_body(client, kind, headers=None):
         pytest.fail("the request body was read")
         yield b""
 
-    headers = {"Content-Type": "multipart/form-data; boundary=x", **(headers or {})}
+    headers = MULTIPART_HEADERS | (headers or {})
     return await client.post("/media", params={"kind": kind}, content=generate_body(), headers=headers)
 
 
@@ -50,6 +51,17 @@ async def test_oversized_file_is_refused_before_the_body_is_read(pro_player, kin
     assert get_error(response) == (413, f"{kind}_too_large")
 
 
+async def test_endless_body_without_a_length_is_cut_off(player):
+    async def generate_body():
+        yield b'--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+        while True:
+            yield bytes(MEGABYTE)
+
+    response = await player.client.post("/media", content=generate_body(), headers=MULTIPART_HEADERS)
+
+    assert get_error(response) == (413, "image_too_large")
+
+
 async def test_image_of_exactly_20_megabytes_is_accepted(player):
     assert (await post_media(player, encode_image().ljust(20 * MEGABYTE, b"\0"))).status_code == 201
 
@@ -75,8 +87,7 @@ async def test_no_database_connection_is_held_while_the_body_arrives(player, con
         connection_counts.append(context.engine.pool.checkedout())
         yield b"--x--"
 
-    headers = {"Content-Type": "multipart/form-data; boundary=x"}
-    await player.client.post("/media", content=generate_body(), headers=headers)
+    await player.client.post("/media", content=generate_body(), headers=MULTIPART_HEADERS)
 
     assert connection_counts == [0]
 

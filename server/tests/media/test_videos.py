@@ -83,6 +83,10 @@ async def test_truncated_video_is_refused(pro_player, encode_video, container_op
     assert get_error(response) == (422, "video_damaged")
 
 
+async def test_vendor_data_after_the_last_box_is_ignored(pro_player, encode_video):
+    assert (await post_media(pro_player, encode_video() + b"vendor trailer", kind="video")).status_code == 201
+
+
 async def test_codec_that_phones_cannot_play_is_refused(pro_player, encode_video):
     response = await post_media(pro_player, encode_video(codec="libvpx-vp9"), kind="video")
 
