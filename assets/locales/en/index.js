@@ -9,6 +9,7 @@ import gameAccountsStrings from './gameAccounts.json';
 import languagePickerStrings from './languagePicker.json';
 import lfgCardStrings from './lfgCard.json';
 import linkAccountStrings from './linkAccount.json';
+import mediaStrings from './media.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
 import profileFormStrings from './profileForm.json';
@@ -31,6 +32,7 @@ export default {
     languagePicker: languagePickerStrings,
     lfgCard: lfgCardStrings,
     linkAccount: linkAccountStrings,
+    media: mediaStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
     profileForm: profileFormStrings,
