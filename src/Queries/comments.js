@@ -4,12 +4,13 @@ import { useApi } from 'Api/ApiContext';
 
 import { usePagedQuery } from './pagedQuery';
 import { patchQueries, prependItem, removeItem } from './postCache';
-import { buildPostOptions, buildPostQuery, ignoreNotFound } from './posts';
+import { buildPostOptions, buildPostQuery, ignoreNotFound, useLastCreatedId } from './posts';
 
 /** The prefix of every list of comments. */
 export const COMMENTS_KEY = ['comments'];
 
 const buildCommentsKey = (postId) => [...COMMENTS_KEY, postId];
+const buildCreateCommentKey = (postId) => ['createComment', postId];
 
 export function useComments(postId) {
     const api = useApi();
@@ -37,9 +38,14 @@ export function useCreateComment(postId) {
     const api = useApi();
     const patchComments = usePatchComments();
     return useMutation({
+        mutationKey: buildCreateCommentKey(postId),
         mutationFn: (body) => api.post('/posts/{post_id}/comments', { ...buildPostOptions(postId), body }),
         onSuccess: (comment) => patchComments(postId, (data) => prependItem(data, comment))
     });
+}
+
+export function useLastSentCommentId(postId) {
+    return useLastCreatedId(buildCreateCommentKey(postId));
 }
 
 /** The mutation takes a `CommentRead`. */

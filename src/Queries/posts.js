@@ -83,12 +83,16 @@ export function useCreatePost() {
     });
 }
 
-/** Returns the id of the post that was published most recently from this phone, if any. */
-export function useLastPublishedPostId() {
+/** Returns the id in the latest successful result of the mutations with `mutationKey`, if there is one. */
+export function useLastCreatedId(mutationKey) {
     return useMutationState({
-        filters: { mutationKey: CREATE_POST_KEY, status: 'success' },
+        filters: { mutationKey, status: 'success' },
         select: (mutation) => mutation.state.data.id
     }).at(-1);
+}
+
+export function useLastPublishedPostId() {
+    return useLastCreatedId(CREATE_POST_KEY);
 }
 
 /** Resolves when the content no longer exists, which is also the case when a retry follows a lost response. */

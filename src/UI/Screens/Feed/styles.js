@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from 'Assets/theme';
+
+export const styles = StyleSheet.create({
+    toolbar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: spacing.lg,
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: spacing.md
+    },
+    filter: { flex: 1, maxWidth: 256 },
+    linkPrompt: { marginBottom: spacing.cardGap }
+});

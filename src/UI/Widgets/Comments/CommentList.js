@@ -1,0 +1,87 @@
+import { ChatRoundIcon } from '@solar-icons/react-native/bold/chat-round';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { spacing } from 'Assets/theme';
+import { useComments, useDeleteComment, useLastSentCommentId } from 'Queries/comments';
+import { EmptyState, PagedList } from 'UI/Components';
+import { Text } from 'UI/Primitives';
+import { AuthorLine } from '../AuthorLine';
+import { useContentMenu } from '../ContentMenu';
+import { HiddenNotice } from '../HiddenNotice';
+import { QueryFallback } from '../QueryFallback';
+import { AVATAR_SIZE, styles } from './styles';
+
+const CommentRow = memo(function CommentRow({ comment, onOpenMenu }) {
+    const { t } = useTranslation();
+
+    return (
+        <View testID='comment'>
+            <AuthorLine
+                author={comment.author}
+                createdAt={comment.created_at}
+                avatarSize={AVATAR_SIZE}
+                menuLabel={t('posts.menu.comment.open')}
+                onOpenMenu={() => onOpenMenu(comment)}
+            />
+            <View style={styles.commentBody}>
+                <Text>{comment.text}</Text>
+                <HiddenNotice reason={comment.hidden_reason} />
+            </View>
+        </View>
+    );
+});
+
+/**
+ * A post's comments, newest first. Other props go to PagedList.
+ *
+ * @param {object} props
+ * @param {string} props.postId
+ * @param {() => void} [props.onRefreshPost] Enables pull to refresh, which also reloads the comments.
+ */
+export function CommentList({ postId, onRefreshPost, ...listProps }) {
+    const { t } = useTranslation();
+    const comments = useComments(postId);
+    const { openMenu, menu } = useContentMenu({ contentType: 'comment', deletion: useDeleteComment() });
+    const renderComment = useCallback(({ item }) => <CommentRow comment={item} onOpenMenu={openMenu} />, [openMenu]);
+
+    const listRef = useRef(null);
+    const lastSentId = useLastSentCommentId(postId);
+    const sentIdOnMountRef = useRef(lastSentId);
+    useEffect(() => {
+        if (lastSentId && lastSentId !== sentIdOnMountRef.current) {
+            listRef.current.scrollToIndex({ index: 0, viewPosition: 1, animated: true });
+        }
+    }, [lastSentId]);
+
+    function refreshThread() {
+        onRefreshPost();
+        return comments.listProps.onRefresh();
+    }
+
+    return (
+        <>
+            <PagedList
+                {...comments.listProps}
+                ref={listRef}
+                onRefresh={onRefreshPost && refreshThread}
+                renderItem={renderComment}
+                gap={spacing.lg}
+                keyboardDismissMode='on-drag'
+                empty={
+                    <QueryFallback isCompact query={comments.query}>
+                        <EmptyState
+                            isCompact
+                            icon={ChatRoundIcon}
+                            title={t('comments.emptyTitle')}
+                            message={t('comments.emptyMessage')}
+                        />
+                    </QueryFallback>
+                }
+                {...listProps}
+            />
+            {menu}
+        </>
+    );
+}

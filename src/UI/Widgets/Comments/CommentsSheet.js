@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Sheet } from 'UI/Components';
+import { CommentInput } from './CommentInput';
+import { CommentList } from './CommentList';
+import { styles } from './styles';
+
+/**
+ * Open while mounted. It closes while another screen, such as a commenter's profile, covers its own.
+ *
+ * @param {object} props
+ * @param {import('Api/schema').components['schemas']['PostRead']} props.post
+ * @param {() => void} props.onClose
+ */
+export function CommentsSheet({ post, onClose }) {
+    const { t } = useTranslation();
+
+    return (
+        <Sheet
+            isFullHeight
+            isScrollable={false}
+            isOpen={useIsFocused()}
+            onClose={onClose}
+            title={t('comments.title')}
+            footer={<CommentInput post={post} />}
+        >
+            <CommentList postId={post.id} renderScrollComponent={ScrollView} contentContainerStyle={styles.sheetList} />
+        </Sheet>
+    );
+}

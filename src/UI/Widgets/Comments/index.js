@@ -1,0 +1,3 @@
+export { CommentInput } from './CommentInput';
+export { CommentList } from './CommentList';
+export { CommentsSheet } from './CommentsSheet';

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from 'Assets/theme';
+
+export const styles = StyleSheet.create({
+    card: { paddingTop: 9, paddingBottom: 0 },
+    body: { gap: spacing.md, marginTop: spacing.xs },
+    content: { gap: spacing.md },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginHorizontal: -spacing.md },
+    counter: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        minWidth: 58,
+        minHeight: sizes.touchTarget,
+        paddingHorizontal: spacing.md
+    },
+    disabledIcon: { opacity: 0.45 },
+    lastAction: { marginLeft: 'auto' },
+    skeletons: { gap: spacing.cardGap },
+    skeletonAuthor: { flexDirection: 'row', alignItems: 'center', gap: 10 }
+});
