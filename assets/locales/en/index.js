@@ -1,9 +1,12 @@
 import appStrings from './app.json';
+import commentsStrings from './comments.json';
 import controlsStrings from './controls.json';
 import countryFieldStrings from './countryField.json';
 import createProfileStrings from './createProfile.json';
 import deviceStrings from './device.json';
 import editProfileStrings from './editProfile.json';
+import feedStrings from './feed.json';
+import followListStrings from './followList.json';
 import gameStrings from './game.json';
 import gameAccountsStrings from './gameAccounts.json';
 import languagePickerStrings from './languagePicker.json';
@@ -12,6 +15,9 @@ import linkAccountStrings from './linkAccount.json';
 import mediaStrings from './media.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
+import postDetailStrings from './postDetail.json';
+import postsStrings from './posts.json';
+import profileStrings from './profile.json';
 import profileFormStrings from './profileForm.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
@@ -22,11 +28,14 @@ import verifyCodeStrings from './verifyCode.json';
 
 export default {
     app: appStrings,
+    comments: commentsStrings,
     controls: controlsStrings,
     countryField: countryFieldStrings,
     createProfile: createProfileStrings,
     device: deviceStrings,
     editProfile: editProfileStrings,
+    feed: feedStrings,
+    followList: followListStrings,
     game: gameStrings,
     gameAccounts: gameAccountsStrings,
     languagePicker: languagePickerStrings,
@@ -35,6 +44,9 @@ export default {
     media: mediaStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
+    postDetail: postDetailStrings,
+    posts: postsStrings,
+    profile: profileStrings,
     profileForm: profileFormStrings,
     rankRangeSlider: rankRangeSliderStrings,
     rankSummaryCard: rankSummaryCardStrings,
