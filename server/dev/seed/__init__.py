@@ -2,6 +2,7 @@ from sqlalchemy import exists, select
 
 from dev.seed.game_accounts import seed_game_accounts
 from dev.seed.players import seed_players
+from dev.seed.posts import seed_posts
 from offangle.core.context import AppContext
 from offangle.users.models import User
 
@@ -13,3 +14,4 @@ async def seed_database(context: AppContext) -> None:
             return
     players = await seed_players(context)
     await seed_game_accounts(context, players)
+    await seed_posts(context, players)
