@@ -12,6 +12,8 @@ import gameAccountsStrings from './gameAccounts.json';
 import languagePickerStrings from './languagePicker.json';
 import lfgCardStrings from './lfgCard.json';
 import linkAccountStrings from './linkAccount.json';
+import matchDetailStrings from './matchDetail.json';
+import matchesStrings from './matches.json';
 import mediaStrings from './media.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
@@ -23,6 +25,8 @@ import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
 import signInStrings from './signIn.json';
 import statTileStrings from './statTile.json';
+import statsStrings from './stats.json';
+import statsBreakdownStrings from './statsBreakdown.json';
 import timeStrings from './time.json';
 import verifyCodeStrings from './verifyCode.json';
 
@@ -41,6 +45,8 @@ export default {
     languagePicker: languagePickerStrings,
     lfgCard: lfgCardStrings,
     linkAccount: linkAccountStrings,
+    matchDetail: matchDetailStrings,
+    matches: matchesStrings,
     media: mediaStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
@@ -52,6 +58,8 @@ export default {
     rankSummaryCard: rankSummaryCardStrings,
     signIn: signInStrings,
     statTile: statTileStrings,
+    stats: statsStrings,
+    statsBreakdown: statsBreakdownStrings,
     time: timeStrings,
     verifyCode: verifyCodeStrings
 };

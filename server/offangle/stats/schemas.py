@@ -12,6 +12,7 @@ MAX_ID_LENGTH = 128
 
 ProviderId = Annotated[Text, Field(max_length=MAX_ID_LENGTH)]
 Side = Literal["attack", "defense"]
+SyncStatus = Literal["idle", "syncing", "waiting", "failed"]
 
 
 class StatsFilter(Schema):
@@ -179,7 +180,9 @@ class PlayerStatsRead(Schema):
 
 
 class SyncRead(Schema):
-    status: Literal["idle", "syncing", "waiting", "failed"]
+    status: SyncStatus
+    requested_at: datetime | None = None
+    stored_count: int = Field(description="All stored matches of the account. A change means that lists are outdated.")
     processed_count: int = 0
     total_count: int = 0
     resume_at: datetime | None = Field(default=None, description='When a sync with status "waiting" continues.')

@@ -13,7 +13,7 @@ from offangle.game_accounts.models import GameAccount
 from offangle.game_accounts.provider_calls import call_provider
 from offangle.game_accounts.service import save_rank_tier
 from offangle.provider.content import Content
-from offangle.provider.errors import MalformedRecordError, ProviderUnavailableError
+from offangle.provider.errors import MalformedRecordError, OperatorKeyRejectedError, ProviderUnavailableError
 from offangle.stats import acts, matches
 from offangle.stats.models import SyncRun
 from offangle.stats.sync_runs import update_run
@@ -77,7 +77,8 @@ class AccountSync:
             ranks = await call_provider(
                 self._context, self._account, lambda provider, credentials: provider.get_rank(credentials)
             )
-        except (MalformedRecordError, ProviderUnavailableError) as error:
+        except (MalformedRecordError, OperatorKeyRejectedError, ProviderUnavailableError) as error:
+            # Ranks can come from a second supplier with its own key, so their failure does not stop the matches.
             logger.warning("rank_skipped", account_id=str(self._account.id), error=repr(error))
             return
         async with self._begin_step() as session:

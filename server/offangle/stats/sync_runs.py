@@ -11,7 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from offangle.game_accounts.entitlements import can_call_provider
 from offangle.game_accounts.models import GameAccount
 from offangle.stats.models import SyncRun
-from offangle.stats.schemas import SyncRead
+from offangle.stats.schemas import SyncRead, SyncStatus
+from offangle.stats.totals import count_stored_matches
 from offangle.users.models import User
 
 LEASE_DURATION = timedelta(minutes=2)
@@ -60,16 +61,24 @@ async def update_run(session: AsyncSession, run: SyncRun, now: datetime, **value
         raise RunSupersededError(f"run_id={run.run_id} no longer holds the lease")
 
 
+def get_run_status(run: SyncRun, now: datetime) -> SyncStatus:
+    if run.lease_expires_at is None:
+        return "failed" if run.has_failed else "idle"
+    if run.lease_expires_at <= now:
+        return "failed"
+    return "waiting" if run.resume_at else "syncing"
+
+
 async def get_sync_status(session: AsyncSession, *, account_id: UUID, now: datetime) -> SyncRead:
     run = await session.get(SyncRun, account_id)
+    # Counted after the run is read, so a finished run never comes with an earlier count.
+    stored_count = await count_stored_matches(session, account_id)
     if run is None:
-        return SyncRead(status="idle")
-    if run.lease_expires_at is None:
-        return SyncRead(status="failed" if run.has_failed else "idle")
-    if run.lease_expires_at <= now:
-        return SyncRead(status="failed")
+        return SyncRead(status="idle", stored_count=stored_count)
     return SyncRead(
-        status="waiting" if run.resume_at else "syncing",
+        status=get_run_status(run, now),
+        requested_at=run.requested_at,
+        stored_count=stored_count,
         processed_count=run.processed_count,
         total_count=run.processed_count + run.remaining_count,
         resume_at=run.resume_at,

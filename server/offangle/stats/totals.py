@@ -4,7 +4,7 @@ from itertools import product
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, func
+from sqlalchemy import Integer, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -77,6 +77,15 @@ async def add_to_totals(session: AsyncSession, *, account_id: UUID, match: Match
     ]
     connection = await session.connection()
     await connection.execute(UPSERT_TOTAL, rows)
+
+
+async def count_stored_matches(session: AsyncSession, account_id: UUID) -> int:
+    query = (
+        select(func.sum(StatTotal.listed_count))
+        .where(StatTotal.account_id == account_id, StatTotal.act_id == ALL_ACTS)
+        .where(StatTotal.dimension == Dimension.OVERALL, StatTotal.queue != STANDARD_QUEUES)
+    )
+    return await session.scalar(query) or 0
 
 
 def divide_counts(numerator: int, denominator: int) -> float | None:

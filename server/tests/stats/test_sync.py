@@ -118,8 +118,9 @@ async def test_outage_stops_the_sync_after_three_matches(sync_matches, provider)
     assert provider.fetched_match_ids == ["match-0", "match-1", "match-2"]
 
 
-async def test_rank_failure_does_not_stop_the_matches(sync_matches, provider, count_matches):
-    provider.get_rank = AsyncMock(side_effect=ProviderUnavailableError)
+@pytest.mark.parametrize("error", [ProviderUnavailableError, OperatorKeyRejectedError, MalformedRecordError])
+async def test_rank_failure_does_not_stop_the_matches(sync_matches, provider, count_matches, error):
+    provider.get_rank = AsyncMock(side_effect=error)
 
     await sync_matches(build_match())
 
@@ -152,7 +153,7 @@ async def test_rate_limit_reports_progress_and_calls_nothing_until_retry_after(
     sync = await start_sync()
     await job_queue.run_pending_jobs(context)
 
-    assert (sync["status"], sync["processed_count"], sync["total_count"]) == ("waiting", 1, 3)
+    assert [sync[name] for name in ("status", "processed_count", "total_count", "stored_count")] == ["waiting", 1, 3, 1]
     assert provider.fetched_match_ids == ["match-0", "match-1"]
 
 

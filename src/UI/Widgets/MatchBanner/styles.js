@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from 'Assets/theme';
+
+export const styles = StyleSheet.create({
+    image: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    content: {
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        gap: spacing.lg,
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: spacing.md
+    },
+    compactContent: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.xs },
+    titles: { flex: 1 },
+    result: { alignItems: 'flex-end' }
+});
