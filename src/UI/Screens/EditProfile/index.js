@@ -21,7 +21,18 @@ import { useEditProfile } from './useEditProfile';
 export function EditProfileScreen() {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
-    const { form, player, isDiscardOpen, keepEditing, discardChanges } = useEditProfile();
+    const {
+        form,
+        player,
+        selectPreset,
+        selectPhoto,
+        hasChanges,
+        isSaving,
+        error,
+        isDiscardOpen,
+        keepEditing,
+        discardChanges
+    } = useEditProfile();
 
     return (
         <Screen>
@@ -30,11 +41,11 @@ export function EditProfileScreen() {
             <FormScrollView
                 footer={
                     <>
-                        <FieldError message={form.formError} />
+                        <FieldError message={error} />
                         <Button
                             label={t('editProfile.submit')}
-                            isLoading={form.isSaving}
-                            disabled={!form.isDirty || !isOnline}
+                            isLoading={isSaving}
+                            disabled={!hasChanges || !isOnline}
                             onPress={form.submit}
                         />
                     </>
@@ -49,7 +60,8 @@ export function EditProfileScreen() {
                         <AvatarPicker
                             user={player}
                             size={AVATAR_SIZE}
-                            onChange={(avatar) => form.setValue('avatar', avatar)}
+                            onChange={selectPreset}
+                            onPickPhoto={selectPhoto}
                         />
                     </View>
                 </View>

@@ -5,29 +5,51 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from 'Queries/currentUser';
 import { useToast } from 'UI/Components';
 import { useProfileForm } from 'UI/Widgets';
+import { getErrorMessage } from 'Utils/errors';
+import { usePhotoChange } from './usePhotoChange';
 
 export function useEditProfile() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { showToast } = useToast();
     const { profile } = useCurrentUser();
-    const form = useProfileForm(profile);
+    const [isSaved, setIsSaved] = useState(false);
     const [blockedAction, setBlockedAction] = useState(null);
+    const photo = usePhotoChange(profile.avatar_url);
+    const form = useProfileForm(profile, () => photo.saveChange(() => setIsSaved(true)));
+    const hasChanges = form.isDirty || photo.isChanged;
 
-    usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+    usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
 
+    // In an effect, so that the screen no longer prevents its removal.
     useEffect(() => {
-        if (form.isSaved) {
+        if (isSaved) {
             showToast({ message: t('editProfile.saved'), tone: 'success' });
             navigation.goBack();
         }
-    }, [form.isSaved, navigation, showToast, t]);
+    }, [isSaved, navigation, showToast, t]);
+
+    function selectPreset(preset) {
+        form.setValue('avatar', preset);
+        photo.selectFile(null);
+    }
+
+    function discardChanges() {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+    }
 
     return {
         form,
-        player: { ...profile, ...form.values },
+        player: { ...profile, ...form.values, avatar_url: photo.url },
+        selectPreset,
+        selectPhoto: photo.selectFile,
+        hasChanges,
+        isSaving: form.isSaving || photo.isSaving,
+        error:
+            form.formError || (photo.error && t('editProfile.photoFailed', { reason: getErrorMessage(photo.error) })),
         isDiscardOpen: blockedAction !== null,
         keepEditing: () => setBlockedAction(null),
-        discardChanges: () => navigation.dispatch(blockedAction)
+        discardChanges
     };
 }

@@ -19,7 +19,8 @@ export function getAvatarRadius(size) {
  * A user's uploaded photo, or their preset when there is no photo or it fails to load. Hidden from screen readers.
  *
  * @param {object} props
- * @param {{ avatar?: string, avatar_url?: string | null } | null} props.user
+ * @param {{ avatar?: string, avatar_url?: string | null } | null} props.user `avatar_url` is a path on the server,
+ *     or the URI of a picked file.
  * @param {number} [props.size] Points. Defaults to 40.
  * @param {boolean} [props.isOnline] Shows the online dot.
  * @param {boolean} [props.isRound]
@@ -40,7 +41,7 @@ export const Avatar = memo(function Avatar({ user, size = 40, isOnline = false, 
                 {photoUrl && photoUrl !== failedUrl ? (
                     <Image
                         accessibilityIgnoresInvertColors
-                        source={{ uri: config.apiUrl + photoUrl }}
+                        source={{ uri: photoUrl.startsWith('/') ? config.apiUrl + photoUrl : photoUrl }}
                         style={dimensions}
                         onError={() => setFailedUrl(photoUrl)}
                     />

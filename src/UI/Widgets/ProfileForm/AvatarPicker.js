@@ -8,6 +8,7 @@ import { AVATAR_PRESETS } from 'Constants/profile';
 import { Sheet } from 'UI/Components';
 import { Gradient, Icon, Touchable } from 'UI/Primitives';
 import { Avatar, getAvatarRadius } from '../Avatar';
+import { PhotoButton } from './PhotoButton';
 import { PresetGrid, usePresetWidth } from './PresetGrid';
 import { styles } from './styles';
 
@@ -18,8 +19,9 @@ import { styles } from './styles';
  * @param {{ avatar: string, avatar_url?: string | null }} props.user
  * @param {(preset: string) => void} props.onChange
  * @param {number} props.size
+ * @param {(file: import('Services/interfaces').LocalFile) => void} [props.onPickPhoto] Also offers the photo library.
  */
-export function AvatarPicker({ user, onChange, size }) {
+export function AvatarPicker({ user, onChange, size, onPickPhoto }) {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     const presetSize = usePresetWidth();
@@ -27,6 +29,11 @@ export function AvatarPicker({ user, onChange, size }) {
     function selectPreset(preset) {
         setIsOpen(false);
         onChange(preset);
+    }
+
+    function selectPhoto(file) {
+        setIsOpen(false);
+        onPickPhoto(file);
     }
 
     return (
@@ -48,6 +55,7 @@ export function AvatarPicker({ user, onChange, size }) {
                     renderPreset={(avatar) => <Avatar user={{ avatar }} size={presetSize} />}
                     radius={getAvatarRadius(presetSize)}
                 />
+                {onPickPhoto ? <PhotoButton onPick={selectPhoto} /> : null}
             </Sheet>
         </>
     );

@@ -27,14 +27,24 @@ function buildInitialValues(profile) {
  * The state of the form that Create Profile and Edit Profile share. Its values are a ProfileWrite.
  *
  * @param {import('Api/schema').components['schemas']['UserProfile'] | null} profile Null for a new user.
+ * @param {() => void} [onSaved]
  */
-export function useProfileForm(profile) {
+export function useProfileForm(profile, onSaved) {
     const { t } = useTranslation();
     const saveProfile = useSaveProfile();
     const formik = useFormik({
         initialValues: buildInitialValues(profile),
         validationSchema: PROFILE_SCHEMA,
-        onSubmit: (values) => saveProfile.mutate({ ...values, bio: values.bio.trim() })
+        onSubmit: (values, { resetForm }) =>
+            saveProfile.mutate(
+                { ...values, bio: values.bio.trim() },
+                {
+                    onSuccess: () => {
+                        resetForm({ values });
+                        onSaved?.();
+                    }
+                }
+            )
     });
     const { values, errors, touched } = formik;
 
@@ -71,7 +81,6 @@ export function useProfileForm(profile) {
         formError: getFormError(),
         isDirty: formik.dirty,
         isSaving: saveProfile.isPending,
-        isSaved: saveProfile.isSuccess,
         submit
     };
 }
