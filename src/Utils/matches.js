@@ -29,8 +29,14 @@ export function describeKillLine({ kills, deaths, assists }) {
     return kills === null ? '' : t('matches.killLine', { kills, deaths, assists });
 }
 
-export function formatScore(ownScore, opponentScore) {
+function formatScore(ownScore, opponentScore) {
     return `${ownScore}–${opponentScore}`;
+}
+
+/** The rounds won and lost among `rounds`: "7–5". */
+export function formatRoundScore(rounds) {
+    const wonCount = rounds.filter((round) => round.is_won).length;
+    return formatScore(wonCount, rounds.length - wonCount);
 }
 
 /** "13–9", "3rd" for a placement, or a dash for an incomplete match. */

@@ -10,7 +10,7 @@ import { styles } from './styles';
  * @param {object} props
  * @param {string} props.value
  * @param {string} props.label
- * @param {'strong' | 'subheading' | 'title'} [props.variant] The value's text style. Defaults to `strong`.
+ * @param {'strong' | 'heading' | 'title'} [props.variant] The value's text style. Defaults to `strong`.
  * @param {import('Assets/theme/colors').ThemeColor} [props.color] The value's color.
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
  */
