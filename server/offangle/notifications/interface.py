@@ -7,8 +7,8 @@ from offangle.core.schemas import Schema
 class PushMessage(Schema):
     title: str
     body: str
-    # `type`, and whichever of `actor_id`, `post_id` and `conversation_id` identify the screen that a tap opens.
-    data: dict[str, str]
+    # The `offangle://` link that a tap opens.
+    url: str
 
 
 class PushSender(Protocol):

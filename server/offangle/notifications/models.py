@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+import offangle.billing.boost_models
+import offangle.duo_search.models  # noqa: F401
 from offangle.core.database import Base
 
 
@@ -16,6 +18,15 @@ class NotificationType(StrEnum):
     WISHLIST_ITEM = "wishlist_item"
     # Push only: the chat list has its own unread counts.
     MESSAGE = "message"
+
+
+TARGET_URLS = {
+    NotificationType.LIKE: "offangle://posts/{post_id}",
+    NotificationType.COMMENT: "offangle://posts/{post_id}",
+    NotificationType.FOLLOW: "offangle://players/{actor_id}",
+    NotificationType.CHAT_INVITATION: "offangle://chats/{conversation_id}",
+    NotificationType.WISHLIST_ITEM: "offangle://store",
+}
 
 
 class Notification(Base):
@@ -40,6 +51,12 @@ class Notification(Base):
     excerpt: Mapped[str]
     is_read: Mapped[bool] = mapped_column(server_default=text("false"))
     created_at: Mapped[datetime]
+
+    @property
+    def url(self) -> str:
+        return TARGET_URLS[self.type].format(
+            post_id=self.post_id, actor_id=self.actor_id, conversation_id=self.conversation_id
+        )
 
 
 class NotificationOptOut(Base):

@@ -17,8 +17,7 @@ class NotificationRead(Schema):
     id: UUID
     type: NotificationType
     actor: UserSummary | None
-    post_id: UUID | None
-    conversation_id: UUID | None
+    url: Annotated[str, Field(description="The `offangle://` link that a tap opens.")]
     excerpt: str
     is_read: bool
     created_at: datetime

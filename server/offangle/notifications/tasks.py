@@ -16,15 +16,7 @@ PUSH_TITLES = {
     NotificationType.FOLLOW: "{handle} followed you",
     NotificationType.CHAT_INVITATION: "{handle} invited you to chat",
     NotificationType.WISHLIST_ITEM: "A wishlist item is in your store",
-    NotificationType.MESSAGE: "{handle}",
 }
-
-
-def build_push_message(
-    notification_type: NotificationType, handle: str | None, body: str, **target_ids: UUID | None
-) -> PushMessage:
-    data = {"type": notification_type.value} | {name: str(value) for name, value in target_ids.items() if value}
-    return PushMessage(title=PUSH_TITLES[notification_type].format(handle=handle), body=body, data=data)
 
 
 async def push_notification(context: AppContext, notification_id: UUID) -> None:
@@ -39,14 +31,8 @@ async def push_notification(context: AppContext, notification_id: UUID) -> None:
     if row is None:
         return
     notification, handle = row
-    message = build_push_message(
-        notification.type,
-        handle,
-        notification.excerpt,
-        actor_id=notification.actor_id,
-        post_id=notification.post_id,
-        conversation_id=notification.conversation_id,
-    )
+    title = PUSH_TITLES[notification.type].format(handle=handle)
+    message = PushMessage(title=title, body=notification.excerpt, url=notification.url)
     is_accepted = accepts_notification(notification.type, notification.actor_id)
     await send_push(context, message, User.id == notification.recipient_id, is_accepted)
 
@@ -58,7 +44,7 @@ async def push_chat_message(
         handle = await session.scalar(select(User.handle).where(User.id == sender_id))
     if handle is None:
         return
-    message = build_push_message(NotificationType.MESSAGE, handle, excerpt, conversation_id=conversation_id)
+    message = PushMessage(title=handle, body=excerpt, url=f"offangle://chats/{conversation_id}")
     is_accepted = accepts_notification(NotificationType.MESSAGE, sender_id)
     await send_push(context, message, User.id.in_(recipient_ids), is_accepted)
 
