@@ -9,6 +9,7 @@ import feedStrings from './feed.json';
 import followListStrings from './followList.json';
 import gameStrings from './game.json';
 import gameAccountsStrings from './gameAccounts.json';
+import homeHeaderStrings from './homeHeader.json';
 import languagePickerStrings from './languagePicker.json';
 import lfgCardStrings from './lfgCard.json';
 import linkAccountStrings from './linkAccount.json';
@@ -42,6 +43,7 @@ export default {
     followList: followListStrings,
     game: gameStrings,
     gameAccounts: gameAccountsStrings,
+    homeHeader: homeHeaderStrings,
     languagePicker: languagePickerStrings,
     lfgCard: lfgCardStrings,
     linkAccount: linkAccountStrings,

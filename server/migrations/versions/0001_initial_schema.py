@@ -80,6 +80,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index("ix_users_handle_prefix", "users", [sa.literal_column('lower(handle COLLATE "C")')], unique=False)
+    op.create_index(
+        "ix_users_listed_activity",
+        "users",
+        ["last_active_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.create_index(
+        "ix_users_listed_languages_agents",
+        "users",
+        ["languages", "main_agents"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.create_index(
+        "ix_users_listed_playstyle",
+        "users",
+        ["playstyle", "last_active_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.create_index(
+        "ix_users_listed_rank",
+        "users",
+        ["rank_tier", "region", "playstyle"],
+        unique=False,
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.create_index(
+        "ix_users_listed_region",
+        "users",
+        ["region", "last_active_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
     op.create_index("uq_users_handle_lowercase", "users", [sa.literal_column("lower(handle)")], unique=True)
     op.create_table(
         "blocks",
@@ -92,6 +130,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "boosts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chain_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ends_at - starts_at <= interval '24 hours'", name=op.f("ck_boosts_lasts_at_most_24_hours")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_boosts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_boosts")),
+    )
+    op.create_index(op.f("ix_boosts_ends_at"), "boosts", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_boosts_user_id"), "boosts", ["user_id"], unique=False)
     op.create_table(
         "consent_requests",
         sa.Column("state_digest", sa.Text(), nullable=False),
@@ -598,8 +649,39 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_consent_requests_user_id"), table_name="consent_requests")
     op.drop_index(op.f("ix_consent_requests_expires_at"), table_name="consent_requests")
     op.drop_table("consent_requests")
+    op.drop_index(op.f("ix_boosts_user_id"), table_name="boosts")
+    op.drop_index(op.f("ix_boosts_ends_at"), table_name="boosts")
+    op.drop_table("boosts")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index("uq_users_handle_lowercase", table_name="users")
+    op.drop_index(
+        "ix_users_listed_region",
+        table_name="users",
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.drop_index(
+        "ix_users_listed_rank",
+        table_name="users",
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.drop_index(
+        "ix_users_listed_playstyle",
+        table_name="users",
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.drop_index(
+        "ix_users_listed_languages_agents",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.drop_index(
+        "ix_users_listed_activity",
+        table_name="users",
+        postgresql_where=sa.text("handle IS NOT NULL AND NOT is_banned AND is_listed_in_duo_search"),
+    )
+    op.drop_index("ix_users_handle_prefix", table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
