@@ -1,0 +1,117 @@
+import { ChatRoundLineIcon } from '@solar-icons/react-native/bold/chat-round-line';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { colors } from 'Assets/theme';
+import { useCurrentUser } from 'Queries/currentUser';
+import { Button, EmptyState, useBottomInset } from 'UI/Components';
+import { getErrorMessage } from 'Utils/errors';
+
+import { QueryFallback } from '../QueryFallback';
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { ClosedInputBar, InputBar } from './InputBar';
+import { MessageMenu } from './MessageMenu';
+import { MessageRow } from './MessageRow';
+import { styles } from './styles';
+import { useConversation } from './useConversation';
+
+// A new message scrolls into view only within 120 points of the end, so it never moves what the user is reading.
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const INITIAL_ROW_COUNT = 20;
+
+// An outbox entry and the stored message that replaces it share this key.
+const getRowKey = ({ message }) => `${message.sender.id}/${message.client_id}`;
+
+/**
+ * The live history and the input bar of a chat or a text room. Render it as the last child of `Screen`.
+ *
+ * @param {object} props
+ * @param {string} props.conversationId
+ * @param {boolean} [props.hasSenderNames] For a conversation of more than two.
+ * @param {boolean} [props.hasReadMark] Marks messages as read while they are in view. Rooms have no unread counts.
+ * @param {string} [props.emptyMessage] Shown under "No messages yet".
+ * @param {string | null} [props.closedMessage] Replaces the input bar with the reason why the user cannot write.
+ */
+export function Conversation(props) {
+    // Navigating to another conversation from a notification reuses the screen.
+    return <ConversationContent key={props.conversationId} {...props} />;
+}
+
+function ConversationContent({ conversationId, hasSenderNames = false, hasReadMark = false, emptyMessage, closedMessage }) {
+    const { t } = useTranslation();
+    const user = useCurrentUser();
+    const bottomInset = useBottomInset();
+    const listRef = useRef(null);
+    const [menuMessage, setMenuMessage] = useState(null);
+    const { query, rows, outbox, olderPage, loadOlderMessages, isConnected } = useConversation({
+        conversationId,
+        hasReadMark
+    });
+    const refusal = user.is_banned ? getErrorMessage({ code: 'banned' }) : closedMessage;
+
+    function sendMessage(message) {
+        outbox.sendMessage(message);
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+
+    function renderRow({ item }) {
+        return (
+            <MessageRow
+                {...item}
+                isOwn={item.message.sender.id === user.id}
+                hasSenderName={hasSenderNames}
+                onOpenMenu={setMenuMessage}
+                onRetry={isConnected && !refusal ? outbox.retryEntry : null}
+            />
+        );
+    }
+
+    function renderOlderPageStatus() {
+        if (olderPage.isError) {
+            return <Button variant='text' isCompact label={t('conversation.loadOlder')} onPress={loadOlderMessages} />;
+        }
+        return olderPage.isPending ? <ActivityIndicator color={colors.link} style={styles.spinner} /> : null;
+    }
+
+    return (
+        // The keyboard covers the input bar's bottom inset.
+        <KeyboardAvoidingView behavior='padding' automaticOffset keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+            {rows.length > 0 ? (
+                <FlatList
+                    ref={listRef}
+                    inverted
+                    data={rows}
+                    renderItem={renderRow}
+                    keyExtractor={getRowKey}
+                    initialNumToRender={INITIAL_ROW_COUNT}
+                    onEndReached={olderPage.isError ? undefined : loadOlderMessages}
+                    ListFooterComponent={renderOlderPageStatus()}
+                    maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+                    indicatorStyle='white'
+                    keyboardDismissMode='interactive'
+                    keyboardShouldPersistTaps='handled'
+                    contentContainerStyle={styles.listContent}
+                />
+            ) : (
+                <ScrollView contentContainerStyle={styles.placeholderContent}>
+                    <QueryFallback query={query} skeleton={<ConversationSkeleton />} isCompact>
+                        <EmptyState
+                            isCompact
+                            icon={ChatRoundLineIcon}
+                            title={t('conversation.emptyTitle')}
+                            message={refusal ? undefined : (emptyMessage ?? t('conversation.emptyMessage'))}
+                        />
+                    </QueryFallback>
+                </ScrollView>
+            )}
+            {refusal ? (
+                <ClosedInputBar message={refusal} />
+            ) : (
+                <InputBar conversationId={conversationId} isConnected={isConnected} onSend={sendMessage} />
+            )}
+            <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} onDelete={outbox.deleteEntry} />
+        </KeyboardAvoidingView>
+    );
+}
