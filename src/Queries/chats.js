@@ -30,13 +30,15 @@ export function useChats(kind) {
     });
 }
 
+/** @returns `query`, and `chat`, which is undefined while loading and once the user is no longer a member. */
 export function useChat(conversationId) {
     const api = useApi();
     const queryClient = useQueryClient();
-    return useQuery({
+    const query = useQuery({
         queryKey: getChatKey(conversationId),
         queryFn: () => api.get('/chats/{conversation_id}', { params: buildConversationParams(conversationId) }),
-        placeholderData: () =>
+        // A chat that is opened from the list draws at once, also while offline.
+        initialData: () =>
             queryClient
                 .getQueriesData({ queryKey: [...SUMMARIES_KEY, 'list'] })
                 .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
@@ -44,6 +46,7 @@ export function useChat(conversationId) {
         staleTime: 0,
         refetchInterval: PRESENCE_REFETCH_INTERVAL_MS
     });
+    return { query, chat: query.error?.status === 404 ? undefined : query.data };
 }
 
 /** @returns {number} The unread messages of all direct chats and groups. */
@@ -118,13 +121,15 @@ export function useAddGroupMembers(conversationId) {
     );
 }
 
-export function useLeaveGroup(conversationId) {
+/** `onLeft` runs even if the `chat_changed` event arrives before the response and unmounts the caller. */
+export function useLeaveGroup(conversationId, { onLeft }) {
     const api = useApi();
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: () =>
             api.delete('/groups/{conversation_id}/members/me', { params: buildConversationParams(conversationId) }),
         onSuccess() {
+            onLeft();
             queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
         }
     });

@@ -1,6 +1,8 @@
 import appStrings from './app.json';
+import chatsStrings from './chats.json';
 import commentsStrings from './comments.json';
 import controlsStrings from './controls.json';
+import conversationStrings from './conversation.json';
 import countryFieldStrings from './countryField.json';
 import createProfileStrings from './createProfile.json';
 import deviceStrings from './device.json';
@@ -33,8 +35,10 @@ import verifyCodeStrings from './verifyCode.json';
 
 export default {
     app: appStrings,
+    chats: chatsStrings,
     comments: commentsStrings,
     controls: controlsStrings,
+    conversation: conversationStrings,
     countryField: countryFieldStrings,
     createProfile: createProfileStrings,
     device: deviceStrings,

@@ -14,6 +14,8 @@ from offangle.conversations.schemas import MAX_GROUP_SIZE, GroupCreate
 from offangle.conversations.sending import ContactBlockedError
 from offangle.conversations.visibility import IS_CHAT
 from offangle.core.errors import ConflictError, InvalidInputError, NotFoundError
+from offangle.notifications.models import Notification, NotificationType
+from offangle.notifications.service import create_notifications, delete_notifications
 from offangle.relationships.visibility import has_block_between
 from offangle.users.models import User
 
@@ -29,32 +31,55 @@ async def require_contactable(session: AsyncSession, *, inviter_id: UUID, user_i
         raise ContactBlockedError
 
 
-async def get_or_create_direct_chat(session: AsyncSession, *, user_id: UUID, other_id: UUID, now: datetime) -> UUID:
-    await require_contactable(session, inviter_id=user_id, user_ids=[other_id])
-    user_columns = {"first_user_id": min(user_id, other_id), "second_user_id": max(user_id, other_id)}
-    await session.execute(
-        insert(Conversation)
-        .values(kind=ConversationKind.DIRECT, updated_at=now, **user_columns)
-        .on_conflict_do_nothing()
+async def invite_members(
+    session: AsyncSession, conversation: Conversation, *, inviter_id: UUID, user_ids: Sequence[UUID], now: datetime
+) -> Sequence[Notification]:
+    """Add `user_ids` to a chat. Return their invitations, which the route delivers after the commit."""
+    await membership.add_members(
+        session,
+        conversation_id=conversation.id,
+        user_ids=user_ids,
+        now=now,
+        joined_after_sequence=conversation.last_sequence,
     )
-    conversation_id = (await session.scalars(select(Conversation.id).filter_by(**user_columns))).one()
-    await membership.add_members(session, conversation_id=conversation_id, user_ids=[user_id, other_id], now=now)
-    return conversation_id
+    return await create_notifications(
+        session,
+        NotificationType.CHAT_INVITATION,
+        recipient_ids=user_ids,
+        now=now,
+        actor_id=inviter_id,
+        conversation_id=conversation.id,
+        text=conversation.name or "",
+    )
 
 
-async def create_group(session: AsyncSession, *, creator_id: UUID, group: GroupCreate, now: datetime) -> Sequence[UUID]:
-    """Return the ids of the invited users, or none if a group with this id exists."""
-    await require_contactable(session, inviter_id=creator_id, user_ids=group.user_ids)
-    created_id = await session.scalar(
-        insert(Conversation)
-        .values(id=group.id, kind=ConversationKind.GROUP, name=group.name, updated_at=now)
-        .on_conflict_do_nothing()
-        .returning(Conversation.id)
-    )
-    if created_id is None:
+async def create_chat(
+    session: AsyncSession, *, creator_id: UUID, user_ids: Sequence[UUID], now: datetime, **columns: object
+) -> Sequence[Notification]:
+    """Create a chat with `columns` and return its invitations. Does nothing if the chat exists."""
+    await require_contactable(session, inviter_id=creator_id, user_ids=user_ids)
+    statement = insert(Conversation).values(updated_at=now, **columns).on_conflict_do_nothing()
+    conversation = await session.scalar(statement.returning(Conversation))
+    if conversation is None:
         return []
-    await membership.add_members(session, conversation_id=group.id, user_ids=[creator_id, *group.user_ids], now=now)
-    return group.user_ids
+    return await invite_members(session, conversation, inviter_id=creator_id, user_ids=[creator_id, *user_ids], now=now)
+
+
+async def get_or_create_direct_chat(
+    session: AsyncSession, *, user_id: UUID, other_id: UUID, now: datetime
+) -> tuple[UUID, Sequence[Notification]]:
+    user_columns = {"first_user_id": min(user_id, other_id), "second_user_id": max(user_id, other_id)}
+    invitations = await create_chat(
+        session, creator_id=user_id, user_ids=[other_id], now=now, kind=ConversationKind.DIRECT, **user_columns
+    )
+    return (await session.scalars(select(Conversation.id).filter_by(**user_columns))).one(), invitations
+
+
+async def create_group(
+    session: AsyncSession, *, creator_id: UUID, group: GroupCreate, now: datetime
+) -> Sequence[Notification]:
+    columns = {"id": group.id, "kind": ConversationKind.GROUP, "name": group.name}
+    return await create_chat(session, creator_id=creator_id, user_ids=group.user_ids, now=now, **columns)
 
 
 async def lock_group(session: AsyncSession, *, conversation_id: UUID, member_id: UUID) -> Conversation:
@@ -68,24 +93,23 @@ async def lock_group(session: AsyncSession, *, conversation_id: UUID, member_id:
 
 async def add_group_members(
     session: AsyncSession, *, conversation_id: UUID, inviter_id: UUID, user_ids: Sequence[UUID], now: datetime
-) -> Sequence[UUID]:
-    """Return the ids of the users who were not members before."""
+) -> Sequence[Notification]:
     group = await lock_group(session, conversation_id=conversation_id, member_id=inviter_id)
     member_ids = await membership.list_member_ids(session, conversation_id)
     new_ids = [user_id for user_id in user_ids if user_id not in member_ids]
     await require_contactable(session, inviter_id=inviter_id, user_ids=new_ids)
     if len(member_ids) + len(new_ids) > MAX_GROUP_SIZE:
         raise ConflictError("group_full", f"a group has at most {MAX_GROUP_SIZE} members")
-    await membership.add_members(
-        session, conversation_id=conversation_id, user_ids=new_ids, now=now, joined_after_sequence=group.last_sequence
-    )
-    return new_ids
+    return await invite_members(session, group, inviter_id=inviter_id, user_ids=new_ids, now=now)
 
 
 async def leave_group(session: AsyncSession, *, conversation_id: UUID, member_id: UUID) -> Sequence[UUID]:
     """Return the ids of the remaining members. The last one to leave deletes the group."""
     await lock_group(session, conversation_id=conversation_id, member_id=member_id)
     await membership.remove_members(session, conversation_id=conversation_id, user_ids=[member_id])
+    await delete_notifications(
+        session, Notification.conversation_id == conversation_id, Notification.recipient_id == member_id
+    )
     remaining_ids = await membership.list_member_ids(session, conversation_id)
     if not remaining_ids:
         await membership.delete_conversation(session, conversation_id)

@@ -1,5 +1,6 @@
 """`/chats` serves direct chats and groups, and `/conversations` rooms as well. Sending uses the socket."""
 
+from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
@@ -25,6 +26,8 @@ from offangle.core.context import AppContext
 from offangle.core.dependencies import Context, DatabaseSession
 from offangle.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Cursor, Page, PageSize
 from offangle.core.rate_limits import RateLimit
+from offangle.notifications.models import Notification
+from offangle.notifications.service import deliver_notifications
 from offangle.realtime.publishing import publish_event
 
 DIRECT_CHAT_LIMIT = RateLimit("direct_chats", "120/hour")
@@ -34,12 +37,18 @@ router = APIRouter(tags=["conversations"])
 
 
 async def commit_group_change(
-    session: AsyncSession, context: AppContext, *, conversation_id: UUID, member_id: UUID
+    session: AsyncSession,
+    context: AppContext,
+    *,
+    conversation_id: UUID,
+    member_id: UUID,
+    invitations: Sequence[Notification] = (),
 ) -> ChatRead:
     chat = await chat_list.get_chat(session, conversation_id=conversation_id, member_id=member_id, now=context.now)
     await session.commit()
     member_ids = [member_id, *(member.id for member in chat.other_members)]
     await publish_event(context, member_ids, ChatChangedEvent(conversation_id=conversation_id))
+    await deliver_notifications(context, invitations)
     return chat
 
 
@@ -104,18 +113,21 @@ async def open_direct_chat(
 ) -> ChatRead:
     """Return the one direct chat of the two users, which the first call creates."""
     await context.rate_limiter.consume(DIRECT_CHAT_LIMIT, user.id)
-    conversation_id = await chats.get_or_create_direct_chat(
+    conversation_id, invitations = await chats.get_or_create_direct_chat(
         session, user_id=user.id, other_id=body.user_id, now=context.now
     )
     await session.commit()
+    await deliver_notifications(context, invitations)
     return await chat_list.get_chat(session, conversation_id=conversation_id, member_id=user.id, now=context.now)
 
 
 @router.post("/groups", status_code=201)
 async def create_group(body: GroupCreate, user: UnbannedUser, session: DatabaseSession, context: Context) -> ChatRead:
     await context.rate_limiter.consume(INVITATION_LIMIT, user.id)
-    await chats.create_group(session, creator_id=user.id, group=body, now=context.now)
-    return await commit_group_change(session, context, conversation_id=body.id, member_id=user.id)
+    invitations = await chats.create_group(session, creator_id=user.id, group=body, now=context.now)
+    return await commit_group_change(
+        session, context, conversation_id=body.id, member_id=user.id, invitations=invitations
+    )
 
 
 @router.patch("/groups/{conversation_id}")
@@ -133,10 +145,12 @@ async def add_group_members(
     conversation_id: UUID, body: GroupMembersCreate, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> ChatRead:
     await context.rate_limiter.consume(INVITATION_LIMIT, user.id)
-    await chats.add_group_members(
+    invitations = await chats.add_group_members(
         session, conversation_id=conversation_id, inviter_id=user.id, user_ids=body.user_ids, now=context.now
     )
-    return await commit_group_change(session, context, conversation_id=conversation_id, member_id=user.id)
+    return await commit_group_change(
+        session, context, conversation_id=conversation_id, member_id=user.id, invitations=invitations
+    )
 
 
 @router.delete("/groups/{conversation_id}/members/me", status_code=204)

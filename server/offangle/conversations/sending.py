@@ -14,6 +14,7 @@ from offangle.conversations.schemas import MessageEvent
 from offangle.conversations.visibility import IS_BLOCKED_DIRECT_CHAT, IS_CHAT
 from offangle.core.context import AppContext
 from offangle.core.errors import ConflictError, ForbiddenError
+from offangle.notifications.service import enqueue_message_push
 from offangle.realtime.publishing import publish_event
 from offangle.relationships.visibility import has_blocked
 from offangle.users.models import User
@@ -120,4 +121,8 @@ async def send_message(
         await raise_refusal(context, conversation_id=conversation_id, sender_id=sender_id)
     event = MessageEvent(message=build_message(row, context.now), is_chat=row.is_chat)
     await publish_event(context, row.recipient_ids or [], event)
+    if row.is_chat and row.message_id == parameters["new_id"]:
+        await enqueue_message_push(
+            context, conversation_id=conversation_id, sender_id=sender_id, recipient_ids=row.recipient_ids, text=body
+        )
     return event

@@ -1,3 +1,6 @@
+export * from './Chat';
+export * from './ChatDetails';
+export * from './Chats';
 export * from './CreateProfile';
 export * from './EditProfile';
 export * from './Feed';
@@ -6,6 +9,7 @@ export * from './GameAccounts';
 export * from './LinkAccount';
 export * from './MatchDetail';
 export * from './MediaViewer';
+export * from './NewChat';
 export * from './PlayerProfile';
 export * from './PostDetail';
 export * from './Profile';

@@ -16,7 +16,13 @@ export function ConversationSkeleton() {
     return (
         <View style={styles.skeleton}>
             {BUBBLES.map(({ width, isOwn }) => (
-                <Skeleton key={width} width={width} height={39} radius={radii.bubble} style={isOwn && styles.ownSkeleton} />
+                <Skeleton
+                    key={width}
+                    width={width}
+                    height={39}
+                    radius={radii.bubble}
+                    style={isOwn && styles.ownSkeleton}
+                />
             ))}
         </View>
     );

@@ -1,4 +1,4 @@
-import { PlainIcon } from '@solar-icons/react-native/bold/plain';
+import { PlaneIcon } from '@solar-icons/react-native/bold/plane';
 import { GamepadIcon } from '@solar-icons/react-native/outline/gamepad';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -95,7 +95,7 @@ export function InputBar({ conversationId, isConnected, onSend }) {
                     }
                 />
                 <IconButton
-                    icon={PlainIcon}
+                    icon={PlaneIcon}
                     iconSize={22}
                     variant='primary'
                     size={INPUT_HEIGHT}

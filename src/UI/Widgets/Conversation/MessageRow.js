@@ -20,6 +20,7 @@ function SenderAvatar({ sender }) {
     const navigation = useNavigation();
     return (
         <Touchable
+            role='button'
             aria-label={t('conversation.senderProfile', { handle: sender.handle })}
             hitSlop={AVATAR_HIT_SLOP}
             onPress={() => navigation.navigate('PlayerProfile', { userId: sender.id })}
@@ -38,7 +39,13 @@ function FailureNotice({ message, onRetry }) {
             <Text role='alert' variant='caption' color='error' align='right' style={styles.failureText}>
                 {reason ? t('conversation.notSentWithReason', { reason }) : t('conversation.notSent')}
             </Text>
-            <Button variant='text' isCompact label={t('conversation.retry')} disabled={!onRetry} onPress={() => onRetry(message)} />
+            <Button
+                variant='text'
+                isCompact
+                label={t('conversation.retry')}
+                disabled={!onRetry}
+                onPress={() => onRetry(message)}
+            />
         </View>
     );
 }
@@ -77,12 +84,19 @@ export const MessageRow = memo(function MessageRow({
                 </View>
             ) : null}
             <View style={[styles.line, isOwn && styles.ownLine]}>
-                {isOwn ? null : <View style={styles.avatar}>{isLastOfGroup ? <SenderAvatar sender={sender} /> : null}</View>}
+                {isOwn ? null : (
+                    <View style={styles.avatar}>{isLastOfGroup ? <SenderAvatar sender={sender} /> : null}</View>
+                )}
                 <MessageBubble message={message} isOwn={isOwn} hasTail={isLastOfGroup} onOpenMenu={onOpenMenu} />
             </View>
             {status === 'failed' ? <FailureNotice message={message} onRetry={onRetry} /> : null}
             {status !== 'failed' && isLastOfGroup ? (
-                <Text aria-hidden={!status} variant='caption' color='textMuted' style={isOwn ? styles.ownTime : styles.time}>
+                <Text
+                    aria-hidden={!status}
+                    variant='caption'
+                    color='textMuted'
+                    style={isOwn ? styles.ownTime : styles.time}
+                >
                     {status === 'sending' ? t('conversation.sending') : formatClockTime(message.created_at)}
                 </Text>
             ) : null}

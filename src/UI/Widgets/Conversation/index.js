@@ -39,7 +39,13 @@ export function Conversation(props) {
     return <ConversationContent key={props.conversationId} {...props} />;
 }
 
-function ConversationContent({ conversationId, hasSenderNames = false, hasReadMark = false, emptyMessage, closedMessage }) {
+function ConversationContent({
+    conversationId,
+    hasSenderNames = false,
+    hasReadMark = false,
+    emptyMessage,
+    closedMessage
+}) {
     const { t } = useTranslation();
     const user = useCurrentUser();
     const bottomInset = useBottomInset();
@@ -77,7 +83,12 @@ function ConversationContent({ conversationId, hasSenderNames = false, hasReadMa
 
     return (
         // The keyboard covers the input bar's bottom inset.
-        <KeyboardAvoidingView behavior='padding' automaticOffset keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+        <KeyboardAvoidingView
+            behavior='padding'
+            automaticOffset
+            keyboardVerticalOffset={-bottomInset}
+            style={styles.fill}
+        >
             {rows.length > 0 ? (
                 <FlatList
                     ref={listRef}

@@ -32,7 +32,12 @@ export const styles = StyleSheet.create({
     failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
     failureText: { flexShrink: 1 },
 
-    bubble: { maxWidth: '77%', overflow: 'hidden', borderRadius: radii.bubble, backgroundColor: colors.surfaceElevated },
+    bubble: {
+        maxWidth: '77%',
+        overflow: 'hidden',
+        borderRadius: radii.bubble,
+        backgroundColor: colors.surfaceElevated
+    },
     tail: { borderBottomLeftRadius: radii.badge },
     ownTail: { borderBottomRightRadius: radii.badge },
     failedBubble: { backgroundColor: colors.surfaceError },
