@@ -1,0 +1,37 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from offangle.core.database import Base
+
+
+class WishlistEntry(Base):
+    __tablename__ = "wishlist_entries"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    item_id: Mapped[str] = mapped_column(primary_key=True)
+    # A serialized `CatalogItem`, so that the wishlist loads without the provider.
+    item: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]
+
+
+class WishlistSchedule(Base):
+    """When to check a user's stores next. The row exists while the user's wishlist has entries."""
+
+    __tablename__ = "wishlist_schedules"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    next_check_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class WishlistAlert(Base):
+    """An offer that its user has been notified of. The primary key prevents a second notification."""
+
+    __tablename__ = "wishlist_alerts"
+
+    rotation_id: Mapped[UUID] = mapped_column(ForeignKey("store_rotations.id", ondelete="CASCADE"), primary_key=True)
+    item_id: Mapped[str] = mapped_column(primary_key=True)
