@@ -83,7 +83,9 @@ async def list_history(
         .limit(limit + 1)
     )
     if cursor:
-        query = query.where(tuple_(StoreRotation.first_seen_at, StoreRotation.id) < decode_cursor(cursor, TIME_AND_ID_KEY))
+        query = query.where(
+            tuple_(StoreRotation.first_seen_at, StoreRotation.id) < decode_cursor(cursor, TIME_AND_ID_KEY)
+        )
     rows, next_cursor = split_page((await session.scalars(query)).all(), limit, lambda row: (row.first_seen_at, row.id))
     return Page(items=[StoreRotationRead.model_validate(row) for row in rows], next_cursor=next_cursor)
 

@@ -72,7 +72,9 @@ async def fetch_store(context: AppContext, account: GameAccount) -> None:
     result: Storefront | Exception
     try:
         async with asyncio.timeout(FETCH_TIMEOUT.total_seconds()):
-            result = await call_provider(context, account, lambda provider, credentials: provider.get_store(credentials))
+            result = await call_provider(
+                context, account, lambda provider, credentials: provider.get_store(credentials)
+            )
     except (provider_errors.ProviderError, AccountExpiredError, TimeoutError) as error:
         logger.info("store_fetch_failed", account_id=str(account.id), error=repr(error))
         result = error
@@ -90,7 +92,9 @@ async def fetch_store(context: AppContext, account: GameAccount) -> None:
             save_failure(snapshot, result, now)
 
 
-async def save_storefront(session: AsyncSession, snapshot: StoreSnapshot, storefront: Storefront, now: datetime) -> None:
+async def save_storefront(
+    session: AsyncSession, snapshot: StoreSnapshot, storefront: Storefront, now: datetime
+) -> None:
     earliest_expiry = min(section.expires_at for _, section in list_sections(storefront))
     snapshot.storefront = storefront.model_dump(mode="json")
     snapshot.fetched_at = now

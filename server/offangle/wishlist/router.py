@@ -59,7 +59,9 @@ async def add_wishlist_item(item_id: ItemId, user: CurrentUser, session: Databas
     await session.commit()
     item = item or (await catalog.get_catalog(context)).items_by_id.get(item_id)
     if item is None:
-        raise NotFoundError("store_item_not_found", f"item_id={item_id} is in neither the catalog nor the user's stores")
+        raise NotFoundError(
+            "store_item_not_found", f"item_id={item_id} is in neither the catalog nor the user's stores"
+        )
     await service.add_item(session, user=user, item=item, now=context.now)
     await session.commit()
 

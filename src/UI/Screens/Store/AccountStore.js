@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useStore } from 'Queries/store';
+import { Screen, ScreenScrollView } from 'UI/Components';
+import { AccountNotices, OfflineBanner, QueryFallback } from 'UI/Widgets';
+import { MissingStore } from './MissingStore';
+import { ShareImage } from './Sharing/ShareImage';
+import { ShareSheets } from './Sharing/ShareSheets';
+import { useStoreSharing } from './Sharing/useStoreSharing';
+import { Storefront } from './Storefront';
+import { StoreSkeleton } from './StoreSkeleton';
+import { styles } from './styles';
+import { useManualRefresh } from './useManualRefresh';
+
+/**
+ * @param {object} props
+ * @param {import('Queries/gameAccounts').GameAccount} props.account
+ * @param {import('react').ReactNode} props.header
+ */
+export function AccountStore({ account, header }) {
+    const { t } = useTranslation();
+    const query = useStore(account);
+    const store = query.data;
+    const refresh = useManualRefresh(account, store);
+    const sharing = useStoreSharing();
+
+    return (
+        <View style={styles.fill}>
+            {/* The image is laid out for its capture behind the screen's opaque background. */}
+            {sharing.pendingContent ? (
+                <ShareImage content={sharing.pendingContent} onReady={sharing.captureImage} />
+            ) : null}
+            <Screen>
+                {header}
+                <OfflineBanner savedAt={store?.fetched_at} />
+                <ScreenScrollView onRefresh={refresh.handlePull}>
+                    <AccountNotices expiredMessage={t('store.expiredMessage')} />
+                    <QueryFallback query={query} skeleton={<StoreSkeleton />}>
+                        {store?.storefront ? (
+                            <Storefront store={store} refresh={refresh} sharing={sharing} onExpire={query.refetch} />
+                        ) : (
+                            <MissingStore query={query} refresh={refresh} />
+                        )}
+                    </QueryFallback>
+                </ScreenScrollView>
+            </Screen>
+            <ShareSheets sharing={sharing} />
+        </View>
+    );
+}

@@ -1,0 +1,72 @@
+import { MoonStarsIcon } from '@solar-icons/react-native/bold/moon-stars';
+import { useReducer, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from 'UI/Components';
+import { RelativeTime } from 'UI/Widgets';
+import { isSectionActive } from 'Utils/store';
+import { formatLongAge } from 'Utils/time';
+import { DailyOffers } from './DailyOffers';
+import { FreshnessNotice } from './FreshnessNotice';
+import { NightMarket } from './NightMarket';
+import { StoreLinks } from './StoreLinks';
+
+/**
+ * @param {object} props
+ * @param {import('Queries/store').Store} props.store Has a storefront.
+ * @param {ReturnType<typeof import('./useManualRefresh').useManualRefresh>} props.refresh
+ * @param {import('./Sharing/useStoreSharing').StoreSharing} props.sharing
+ * @param {() => void} props.onExpire Called when the first section expires.
+ */
+export function Storefront({ store, refresh, sharing, onExpire }) {
+    const { t } = useTranslation();
+    const [selectedKind, setSelectedKind] = useState('daily');
+    const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
+    const { storefront } = store;
+    const hasNightMarket = isSectionActive(storefront.night_market);
+    const kind = hasNightMarket ? selectedKind : 'daily';
+    const shareContent = { kind, offers: storefront[kind].offers, date: store.fetched_at };
+
+    function handleExpire() {
+        // Removes an ended section even when the refetch cannot succeed.
+        forceRender();
+        onExpire();
+    }
+
+    return (
+        <>
+            <FreshnessNotice store={store} canUpdate={!refresh.isDisabled} onExpire={handleExpire} />
+            {hasNightMarket ? (
+                <SegmentedControl
+                    options={[
+                        { value: 'daily', label: t('store.daily') },
+                        { value: 'night_market', label: t('store.nightMarket.title'), icon: MoonStarsIcon }
+                    ]}
+                    value={kind}
+                    onChange={setSelectedKind}
+                />
+            ) : null}
+            {kind === 'daily' ? (
+                <DailyOffers
+                    storefront={storefront}
+                    refresh={refresh}
+                    isSharing={Boolean(sharing.pendingContent)}
+                    onShare={() => sharing.share(shareContent, 'feed')}
+                />
+            ) : (
+                <NightMarket
+                    section={storefront.night_market}
+                    isSharing={Boolean(sharing.pendingContent)}
+                    onShare={() => sharing.openMenu(shareContent)}
+                />
+            )}
+            <StoreLinks onShare={() => sharing.openMenu(shareContent)} />
+            <RelativeTime
+                date={store.fetched_at}
+                format={formatLongAge}
+                formatLabel={(age) => t('store.updated', { age })}
+                align='center'
+            />
+        </>
+    );
+}

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from 'Assets/theme';
+
+export const styles = StyleSheet.create({
+    art: { position: 'absolute', width: '100%', height: '100%' },
+    placeholder: { position: 'absolute', top: 32, right: spacing.xxl },
+    content: {
+        minHeight: 146,
+        maxWidth: '66%',
+        padding: 14,
+        gap: spacing.md,
+        alignItems: 'flex-start',
+        justifyContent: 'space-between'
+    },
+    name: { marginTop: spacing.xs },
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md }
+});
