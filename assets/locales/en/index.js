@@ -30,8 +30,11 @@ import signInStrings from './signIn.json';
 import statTileStrings from './statTile.json';
 import statsStrings from './stats.json';
 import statsBreakdownStrings from './statsBreakdown.json';
+import storeStrings from './store.json';
+import storeItemStrings from './storeItem.json';
 import timeStrings from './time.json';
 import verifyCodeStrings from './verifyCode.json';
+import wishlistStrings from './wishlist.json';
 
 export default {
     app: appStrings,
@@ -66,6 +69,9 @@ export default {
     statTile: statTileStrings,
     stats: statsStrings,
     statsBreakdown: statsBreakdownStrings,
+    store: storeStrings,
+    storeItem: storeItemStrings,
     time: timeStrings,
-    verifyCode: verifyCodeStrings
+    verifyCode: verifyCodeStrings,
+    wishlist: wishlistStrings
 };

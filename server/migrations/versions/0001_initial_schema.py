@@ -325,6 +325,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "wishlist_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Text(), nullable=False),
+        sa.Column("item", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wishlist_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "item_id", name=op.f("pk_wishlist_entries")),
+    )
+    op.create_table(
+        "wishlist_schedules",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wishlist_schedules_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wishlist_schedules")),
+    )
+    op.create_index(op.f("ix_wishlist_schedules_next_check_at"), "wishlist_schedules", ["next_check_at"], unique=False)
+    op.create_table(
         "account_acts",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("act_id", sa.Text(), nullable=False),
@@ -401,6 +422,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
         sa.UniqueConstraint("session_token_hash", name=op.f("uq_device_tokens_session_token_hash")),
+    )
+    op.create_table(
+        "item_appearances",
+        sa.Column("game_account_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Text(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_account_id"],
+            ["game_accounts.id"],
+            name=op.f("fk_item_appearances_game_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("game_account_id", "item_id", name=op.f("pk_item_appearances")),
     )
     op.create_table(
         "likes",
@@ -526,6 +561,51 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "store_rotations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("game_account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("night_market", "daily", "bundle", "accessories", name="sectionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("offers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("first_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_account_id"],
+            ["game_accounts.id"],
+            name=op.f("fk_store_rotations_game_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_rotations")),
+    )
+    op.create_index("ix_store_rotations_expiry", "store_rotations", ["game_account_id", "expires_at"], unique=False)
+    op.create_index(
+        "ix_store_rotations_history", "store_rotations", ["game_account_id", "first_seen_at", "id"], unique=False
+    )
+    op.create_table(
+        "store_snapshots",
+        sa.Column("game_account_id", sa.Uuid(), nullable=False),
+        sa.Column("storefront", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure",
+            sa.Enum("provider_failed", "unsupported", name="storefailure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fetch_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_manual_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["game_account_id"],
+            ["game_accounts.id"],
+            name=op.f("fk_store_snapshots_game_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("game_account_id", name=op.f("pk_store_snapshots")),
+    )
+    op.create_table(
         "sync_runs",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("run_id", sa.Uuid(), nullable=False),
@@ -611,6 +691,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("sync_runs")
+    op.drop_table("store_snapshots")
+    op.drop_index("ix_store_rotations_history", table_name="store_rotations")
+    op.drop_index("ix_store_rotations_expiry", table_name="store_rotations")
+    op.drop_table("store_rotations")
     op.drop_table("stat_totals")
     op.drop_table("skipped_matches")
     op.drop_table("messages")
@@ -621,12 +705,16 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_table("item_appearances")
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_table("account_acts")
+    op.drop_index(op.f("ix_wishlist_schedules_next_check_at"), table_name="wishlist_schedules")
+    op.drop_table("wishlist_schedules")
+    op.drop_table("wishlist_entries")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")

@@ -26,12 +26,3 @@ class WishlistSchedule(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     next_check_at: Mapped[datetime] = mapped_column(index=True)
-
-
-class WishlistAlert(Base):
-    """An offer that its user has been notified of. The primary key prevents a second notification."""
-
-    __tablename__ = "wishlist_alerts"
-
-    rotation_id: Mapped[UUID] = mapped_column(ForeignKey("store_rotations.id", ondelete="CASCADE"), primary_key=True)
-    item_id: Mapped[str] = mapped_column(primary_key=True)

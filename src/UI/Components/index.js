@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Chip';
 export * from './ChipGroup';
 export * from './ConfirmSheet';
+export * from './DebouncedValue';
 export * from './EmptyState';
 export * from './FieldError';
 export * from './FieldLabel';

@@ -1,3 +1,5 @@
+export * from './BundleDetail';
+export * from './Catalog';
 export * from './Chat';
 export * from './ChatDetails';
 export * from './Chats';
@@ -16,4 +18,7 @@ export * from './Profile';
 export * from './SignIn';
 export * from './Stats';
 export * from './StatsBreakdown';
+export * from './Store';
+export * from './StoreHistory';
 export * from './VerifyCode';
+export * from './Wishlist';
