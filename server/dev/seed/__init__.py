@@ -1,5 +1,6 @@
 from sqlalchemy import exists, select
 
+from dev.seed.chats import seed_chats
 from dev.seed.game_accounts import seed_game_accounts
 from dev.seed.players import seed_players
 from dev.seed.posts import seed_posts
@@ -15,3 +16,4 @@ async def seed_database(context: AppContext) -> None:
     players = await seed_players(context)
     await seed_game_accounts(context, players)
     await seed_posts(context, players)
+    await seed_chats(context, players)
