@@ -6,6 +6,8 @@ from sqlalchemy import func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.media.service import hide_media, restore_media
+from offangle.notifications.models import Notification
+from offangle.notifications.service import delete_notifications
 from offangle.posts.comments import lock_comment
 from offangle.posts.models import Comment, ContentState, HiddenReason, Like, Post
 from offangle.posts.service import get_media_keys, lock_post
@@ -29,6 +31,7 @@ async def hide_comment(session: AsyncSession, comment_id: UUID, reason: HiddenRe
         if comment.state is ContentState.VISIBLE:
             post.comment_count -= 1
         comment.state, comment.hidden_reason = ContentState.HIDDEN, reason
+        await delete_notifications(session, Notification.comment_id == comment_id)
 
 
 async def restore_comment(session: AsyncSession, comment_id: UUID) -> None:

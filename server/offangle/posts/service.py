@@ -76,8 +76,8 @@ async def delete_post(session: AsyncSession, *, user_id: UUID, post_id: UUID) ->
     await session.delete(post)
 
 
-async def add_like(session: AsyncSession, *, post: Post, user_id: UUID, now: datetime) -> bool:
-    """Like the locked `post`, and return whether the like is new."""
+async def add_like(session: AsyncSession, *, post: Post, user_id: UUID, now: datetime) -> None:
+    """Like the locked `post`, unless the user already does."""
     require_not_hidden(post)
     inserted_id = await session.scalar(
         insert(Like)
@@ -87,7 +87,6 @@ async def add_like(session: AsyncSession, *, post: Post, user_id: UUID, now: dat
     )
     if inserted_id:
         post.like_count += 1
-    return inserted_id is not None
 
 
 async def remove_like(session: AsyncSession, *, post: Post, user_id: UUID) -> None:

@@ -21,8 +21,7 @@ async def lock_user_pair(session: AsyncSession, first_id: UUID, second_id: UUID)
     )
 
 
-async def follow_user(session: AsyncSession, *, follower: User, followed_id: UUID) -> bool:
-    """Return whether the follow is new."""
+async def follow_user(session: AsyncSession, *, follower: User, followed_id: UUID) -> None:
     if followed_id == follower.id:
         raise InvalidInputError("cannot_follow_self", f"user_id={followed_id} is the caller")
     await lock_user_pair(session, follower.id, followed_id)
@@ -32,13 +31,9 @@ async def follow_user(session: AsyncSession, *, follower: User, followed_id: UUI
     other_follows = select(func.count()).where(Follow.follower_id == follower.id, Follow.followed_id != followed_id)
     if (await session.scalars(other_follows)).one() >= MAX_FOLLOWING_COUNT:
         raise ConflictError("follow_limit_reached", f"a user can follow at most {MAX_FOLLOWING_COUNT} users")
-    inserted_id = await session.scalar(
-        insert(Follow)
-        .values(follower_id=follower.id, followed_id=followed_id)
-        .on_conflict_do_nothing()
-        .returning(Follow.followed_id)
+    await session.execute(
+        insert(Follow).values(follower_id=follower.id, followed_id=followed_id).on_conflict_do_nothing()
     )
-    return inserted_id is not None
 
 
 async def unfollow_user(session: AsyncSession, *, follower_id: UUID, followed_id: UUID) -> None:

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.posts.support import create_block, create_media_key, create_post, list_all_pages, list_texts
+from tests.posts.support import create_block, create_media_key, create_post, get_post, list_all_pages, list_texts
 from tests.support import get_error, record_statements
 
 
@@ -73,3 +73,11 @@ async def test_feed_page_takes_two_statements(context, create_player, player, fe
 
 async def test_malformed_cursor_is_refused(player):
     assert get_error(await player.client.get("/posts", params={"cursor": "0"})) == (422, "invalid_cursor")
+
+
+async def test_author_is_pro_until_the_subscription_ends(create_player, clock, player):
+    post = await create_post(await create_player(pro_until=clock.now + timedelta(hours=1)))
+
+    clock.advance(timedelta(hours=1))
+
+    assert (post["author"]["is_pro"], (await get_post(player, post))["author"]["is_pro"]) == (True, False)

@@ -36,7 +36,7 @@ export function LikeButton({ post }) {
             aria-label={t(isLiked ? 'posts.unlikeButton' : 'posts.likeButton', { count: likeCount })}
             disabled={isDisabled}
             onPress={handlePress}
-            style={styles.counter}
+            style={styles.action}
         >
             <Animated.View style={isLiked && wasPressed && !isMotionReduced && LIKE_ANIMATION_STYLE}>
                 <Icon

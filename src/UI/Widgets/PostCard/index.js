@@ -6,6 +6,7 @@ import { Card, Text, Touchable } from 'UI/Primitives';
 import { AuthorLine } from '../AuthorLine';
 import { HiddenNotice } from '../HiddenNotice';
 import { LfgCard } from '../LfgCard';
+import { MediaGrid } from '../MediaGrid';
 import { PostActions } from './PostActions';
 import { styles } from './styles';
 
@@ -49,6 +50,7 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenComments, o
                         {post.lfg ? <LfgCard lfg={post.lfg} /> : null}
                     </Content>
                 ) : null}
+                <MediaGrid media={post.media} />
             </View>
             {/* The key resets pending likes and animations when a list recycles this card for another post. */}
             <PostActions key={post.id} post={post} onOpenComments={() => onOpenComments(post)} />

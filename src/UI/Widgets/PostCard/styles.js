@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     body: { gap: spacing.md, marginTop: spacing.xs },
     content: { gap: spacing.md },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginHorizontal: -spacing.md },
-    counter: {
+    action: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
