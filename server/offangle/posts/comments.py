@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from offangle.core.errors import ForbiddenError, NotFoundError
 from offangle.posts.models import Comment, ContentState, Post
 from offangle.posts.queries import COMMENT_ROWS
-from offangle.posts.reading import build_comment
 from offangle.posts.schemas import CommentCreate, CommentRead
 from offangle.posts.service import lock_post, require_not_hidden
 from offangle.posts.visibility import is_visible_to
@@ -27,10 +26,10 @@ async def create_comment(
     )
     if inserted_id:
         post.comment_count += 1
-    rows = await session.execute(
-        COMMENT_ROWS.where(Comment.author_id == author_id, Comment.client_id == body.client_id)
+    rows = await session.scalars(
+        COMMENT_ROWS.where(Comment.author_id == author_id, Comment.client_id == body.client_id), {"now": now}
     )
-    return build_comment(rows.one(), now), inserted_id is not None
+    return CommentRead.model_validate_json(rows.one()), inserted_id is not None
 
 
 async def lock_comment(session: AsyncSession, *conditions: ColumnElement[bool]) -> tuple[Post, Comment] | None:

@@ -1,50 +1,73 @@
 """The statements that read posts and comments.
 
-Each is built once per page size, because building one takes longer than running it. The page size is a literal, so that
-PostgreSQL reuses the prepared plan.
+The feed is the busiest route and its cost is Python's (see benchmarks/feed.py), so:
+- A row is one JSON text, which Pydantic parses faster than Python decodes 17 columns.
+- A statement is built once per page size. The size is a literal, so that PostgreSQL reuses the prepared plan.
 """
 
 from functools import cache
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, literal_column, select, true, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal_column,
+    select,
+    text,
+    true,
+    tuple_,
+)
 
 from offangle.posts.models import Comment, Like, Post
 from offangle.posts.visibility import is_visible_to
 from offangle.relationships.models import Follow
 from offangle.users.models import User
-from offangle.users.serializers import SUMMARY_COLUMNS
+from offangle.users.serializers import SUMMARY_FIELDS
 
 RowType = TypeVar("RowType", bound=tuple[Any, ...])
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
-POST_ROWS = (
-    select(
-        *SUMMARY_COLUMNS,
-        Post.id.label("post_id"),
-        Post.text,
-        Post.media,
-        Post.lfg,
-        Post.match,
-        Post.like_count,
-        Post.comment_count,
-        Post.hidden_reason,
-        Post.created_at,
-        Like.user_id.is_not(None).label("is_liked"),
+
+def build_json_object(**fields: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    return func.json_build_object(*(part for name, value in fields.items() for part in (text(f"'{name}'"), value)))
+
+
+def select_json(model: type[Post] | type[Comment], **fields: SQLColumnExpression[Any]) -> Select[tuple[str]]:
+    """Select the fields that posts and comments share, and `fields`, as one JSON text per row."""
+    author = build_json_object(
+        **{name: getattr(User, name) for name in SUMMARY_FIELDS},
+        is_pro=(User.pro_until > bindparam("now")).is_(true()),
     )
-    .join_from(Post, User, User.id == Post.author_id)
-    # With EXISTS in the select list, PostgreSQL loads all of the viewer's likes.
-    .outerjoin(Like, (Like.post_id == Post.id) & (Like.user_id == VIEWER_ID))
-)
-COMMENT_ROWS = select(
-    *SUMMARY_COLUMNS,
-    Comment.id.label("comment_id"),
-    Comment.post_id,
-    Comment.text,
-    Comment.hidden_reason,
-    Comment.created_at,
-).join_from(Comment, User, User.id == Comment.author_id)
+    content = build_json_object(
+        id=model.id,
+        author=author,
+        text=model.text,
+        hidden_reason=model.hidden_reason,
+        created_at=model.created_at,
+        **fields,
+    )
+    return select(cast(content, Text)).join_from(model, User, User.id == model.author_id)
+
+
+POST_ROWS = select_json(
+    Post,
+    media=case((Post.hidden_reason.is_(None), Post.media), else_=func.jsonb_build_array()),
+    lfg=Post.lfg,
+    match=Post.match,
+    like_count=Post.like_count,
+    comment_count=Post.comment_count,
+    # With EXISTS instead of the join, PostgreSQL loads all of the viewer's likes.
+    is_liked=Like.user_id.is_not(None),
+).outerjoin(Like, (Like.post_id == Post.id) & (Like.user_id == VIEWER_ID))
+COMMENT_ROWS = select_json(Comment, post_id=Comment.post_id)
 
 POST_QUERY = POST_ROWS.where(Post.id == bindparam("post_id"), is_visible_to(Post, VIEWER_ID))
 
@@ -64,17 +87,17 @@ def take_newest(query: Select[RowType], model: type[Post] | type[Comment], row_c
 
 
 @cache
-def build_latest_query(row_count: int) -> Select[Any]:
+def build_latest_query(row_count: int) -> Select[tuple[str]]:
     return take_newest(POST_ROWS, Post, row_count)
 
 
 @cache
-def build_author_query(row_count: int) -> Select[Any]:
+def build_author_query(row_count: int) -> Select[tuple[str]]:
     return take_newest(POST_ROWS.where(Post.author_id == bindparam("author_id")), Post, row_count)
 
 
 @cache
-def build_following_query(row_count: int) -> Select[Any]:
+def build_following_query(row_count: int) -> Select[tuple[str]]:
     """Cost one index probe per followed user, however many posts exist and however rarely those users post.
 
     A page of `row_count` posts can only come from the `row_count` authors who posted last, so only theirs are merged.
@@ -102,5 +125,5 @@ def build_following_query(row_count: int) -> Select[Any]:
 
 
 @cache
-def build_comments_query(row_count: int) -> Select[Any]:
+def build_comments_query(row_count: int) -> Select[tuple[str]]:
     return take_newest(COMMENT_ROWS.where(Comment.post_id == bindparam("post_id")), Comment, row_count)
