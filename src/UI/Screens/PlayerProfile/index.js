@@ -11,7 +11,7 @@ import { useIsOnline } from 'Queries/connectivity';
 import { useCurrentUser } from 'Queries/currentUser';
 import { usePlayerProfile } from 'Queries/profiles';
 import { ActionSheet, EmptyState, IconButton, Screen, ScreenHeader } from 'UI/Components';
-import { ProfileView, QueryFallback } from 'UI/Widgets';
+import { PlayerStats, ProfileView, QueryFallback } from 'UI/Widgets';
 import { PlayerActions } from './PlayerActions';
 
 function PlayerMenu({ user, navigation }) {
@@ -95,6 +95,7 @@ export function PlayerProfileScreen({ route, navigation }) {
             }
         >
             {isOwnProfile || isBlocked ? null : <PlayerActions profile={query.data} />}
+            <PlayerStats userId={user.id} />
         </ProfileView>
     );
 }

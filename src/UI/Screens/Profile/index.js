@@ -11,7 +11,7 @@ import { usePlayerProfile } from 'Queries/profiles';
 import { PERSISTED } from 'Queries/queryClient';
 import { EmptyState, IconButton, ListRow } from 'UI/Components';
 import { Card } from 'UI/Primitives';
-import { ProfileView } from 'UI/Widgets';
+import { HomeActions, PlayerStats, ProfileView } from 'UI/Widgets';
 import { formatAccountName } from 'Utils/gameAccounts';
 
 export function ProfileScreen({ navigation }) {
@@ -28,6 +28,7 @@ export function ProfileScreen({ navigation }) {
             counts={counts}
             barTrailing={
                 <>
+                    <HomeActions variant='overArt' />
                     <IconButton
                         variant='overArt'
                         icon={SettingsIcon}
@@ -58,6 +59,7 @@ export function ProfileScreen({ navigation }) {
                 />
             }
         >
+            <PlayerStats userId={profile.id} />
             <Card padding={0}>
                 <ListRow
                     icon={GamepadIcon}

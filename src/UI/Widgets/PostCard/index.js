@@ -6,6 +6,7 @@ import { Card, Text, Touchable } from 'UI/Primitives';
 import { AuthorLine } from '../AuthorLine';
 import { HiddenNotice } from '../HiddenNotice';
 import { LfgCard } from '../LfgCard';
+import { MatchCard } from '../MatchCard';
 import { MediaGrid } from '../MediaGrid';
 import { PostActions } from './PostActions';
 import { styles } from './styles';
@@ -47,6 +48,7 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenComments, o
                         {post.text ? (
                             <Text numberOfLines={onOpen ? MAX_LISTED_LINE_COUNT : undefined}>{post.text}</Text>
                         ) : null}
+                        {post.match ? <MatchCard match={post.match} /> : null}
                         {post.lfg ? <LfgCard lfg={post.lfg} /> : null}
                     </Content>
                 ) : null}

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserPosts } from 'Queries/posts';
 import { buildProfileKey } from 'Queries/profiles';
 import { PERSISTED } from 'Queries/queryClient';
+import { PLAYER_STATS_KEY } from 'Queries/stats';
 import { Screen, SectionTitle } from 'UI/Components';
 import { OfflineBanner } from '../OfflineBanner';
 import { PostList } from '../PostList';
@@ -42,7 +43,7 @@ export function ProfileView({ user, counts, isPersisted, barLeading, barTrailing
 
     function refreshProfile() {
         queryClient.invalidateQueries({ queryKey: buildProfileKey(user.id) });
-        queryClient.invalidateQueries({ queryKey: ['stats'] });
+        queryClient.invalidateQueries({ queryKey: PLAYER_STATS_KEY });
         return posts.listProps.onRefresh();
     }
 
