@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { spacing } from 'Assets/theme';
 import { useChats } from 'Queries/chats';
-import { useHandleSearch } from 'Queries/players';
+import { MAX_HANDLE_QUERY_LENGTH, useHandleSearch } from 'Queries/players';
 import { EmptyState, PagedList, SearchField, SectionTitle } from 'UI/Components';
 import { OfflineBanner, QueryFallback } from 'UI/Widgets';
 
@@ -33,7 +33,7 @@ export function PlayerPicker({ onPress, selectedIds, memberIds, pendingId = null
     const { t } = useTranslation();
     const [searchText, setSearchText] = useState('');
     const isSearching = searchText.trim() !== '';
-    const search = useHandleSearch(searchText);
+    const search = useHandleSearch(searchText, { enabled: isSearching });
     const recentPlayers = useRecentPlayers();
     const { query, listProps } = isSearching ? search : recentPlayers;
     const emptyKey = isSearching ? 'chats.picker.noResults' : 'chats.picker.noContacts';
@@ -43,6 +43,7 @@ export function PlayerPicker({ onPress, selectedIds, memberIds, pendingId = null
             <OfflineBanner />
             <SearchField
                 placeholder={t('chats.picker.search')}
+                maxLength={MAX_HANDLE_QUERY_LENGTH}
                 value={searchText}
                 onChangeText={setSearchText}
                 style={styles.search}

@@ -1,0 +1,122 @@
+import { createDirectChat, getMessageInput, interceptSocket, sendMessage } from './support/chats';
+import { expect, test } from './support/fixtures';
+
+function getBubbles(page, pattern) {
+    return page.getByRole('button', { name: pattern });
+}
+
+async function choosePlayer(page, handle, role = 'checkbox') {
+    await page.getByRole('searchbox').fill(handle.slice(0, 4));
+    await page.getByRole(role, { name: handle }).click();
+}
+
+test('two players chat live, with an unread count that clears on reading', async ({ createPlayer, openApp }) => {
+    const senderPage = await openApp(await createPlayer({ handle: 'offpeak' }), '/chats');
+    const recipientPage = await openApp(await createPlayer({ handle: 'smokebreak' }), '/chats');
+    await expect(recipientPage.getByText('No chats yet')).toBeVisible();
+
+    await senderPage.getByRole('button', { name: 'New chat' }).click();
+    await choosePlayer(senderPage, 'smokebreak', 'button');
+    await sendMessage(senderPage, 'Up for ranked? <b>今夜</b> 🎯');
+    await recipientPage.getByRole('button', { name: /^offpeak, 1 unread, Up for ranked\? <b>今夜<\/b> 🎯/ }).click();
+    await sendMessage(recipientPage, 'Give me five');
+
+    await expect(getBubbles(senderPage, /^smokebreak: Give me five/)).toBeVisible();
+    await recipientPage.getByRole('button', { name: 'Back' }).click();
+    await expect(recipientPage.getByRole('button', { name: /^offpeak, You: Give me five/ })).toBeVisible();
+});
+
+test('a group is created, renamed, extended and left', async ({ createPlayer, openApp }) => {
+    const ownerPage = await openApp(await createPlayer({ handle: 'offpeak' }), '/chats');
+    const memberPage = await openApp(await createPlayer({ handle: 'smokebreak' }), '/chats');
+    await createPlayer({ handle: 'mossheal' });
+
+    await ownerPage.getByRole('button', { name: 'New chat' }).click();
+    await ownerPage.getByRole('button', { name: 'New group' }).click();
+    await ownerPage.getByLabel('Group name').fill('Five-stack');
+    await choosePlayer(ownerPage, 'smokebreak');
+    await ownerPage.getByRole('button', { name: 'Create group' }).click();
+    await sendMessage(ownerPage, 'Friday at nine?');
+    await memberPage.getByRole('button', { name: /^Five-stack, 1 unread, offpeak: Friday at nine/ }).click();
+
+    await ownerPage.getByRole('button', { name: 'Chat details' }).click();
+    await ownerPage.getByRole('button', { name: 'Rename group' }).click();
+    await ownerPage.getByRole('dialog').getByLabel('Group name').fill('Friday stack');
+    await ownerPage.getByRole('button', { name: 'Save' }).click();
+    await expect(memberPage.getByRole('heading', { name: 'Friday stack' })).toBeVisible();
+
+    await ownerPage.getByRole('button', { name: 'Add players' }).click();
+    await choosePlayer(ownerPage, 'mossheal');
+    await ownerPage.getByRole('button', { name: 'Add to group' }).click();
+    await expect(memberPage.getByText('3 members')).toBeVisible();
+
+    await ownerPage.getByRole('button', { name: 'Leave group' }).click();
+    await ownerPage.getByRole('dialog').getByRole('button', { name: 'Leave group' }).click();
+    await expect(ownerPage.getByText('No chats yet')).toBeVisible();
+    await expect(memberPage.getByText('2 members')).toBeVisible();
+});
+
+test('after a lost connection, missed messages arrive and a failed one is retried', async ({
+    createPlayer,
+    openApp
+}) => {
+    const [player, friend] = [await createPlayer({ handle: 'offpeak' }), await createPlayer({ handle: 'smokebreak' })];
+    const path = `/chats/${await createDirectChat(player, friend)}`;
+    const [page, friendPage] = [await openApp(player, path), await openApp(friend, path)];
+    const socket = await interceptSocket(page);
+    await page.reload();
+    await sendMessage(page, 'first');
+    await expect(getBubbles(friendPage, /^offpeak: first/)).toBeVisible();
+
+    socket.dropFrames();
+    await sendMessage(page, 'fourth');
+    await socket.disconnect();
+    await expect(page.getByText('Not sent')).toBeVisible();
+    await sendMessage(friendPage, 'second');
+    await sendMessage(friendPage, 'third');
+    socket.restore();
+    await expect(getBubbles(page, /^smokebreak: third/)).toBeVisible();
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    for (const phone of [friendPage, page]) {
+        await expect(getBubbles(phone, /^\w+: /)).toHaveText(['fourth', 'third', 'second', 'first']);
+    }
+});
+
+test('a draft survives a restart', async ({ createPlayer, openApp }) => {
+    const player = await createPlayer();
+    const page = await openApp(player, `/chats/${await createDirectChat(player, await createPlayer())}`);
+    await getMessageInput(page).fill('Half a thought');
+    await page.getByRole('button', { name: 'Chat details' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(getMessageInput(page)).toBeVisible();
+
+    await page.reload();
+
+    await expect(getMessageInput(page)).toHaveValue('Half a thought');
+});
+
+test('scrolling up loads the history to its first message', async ({ createPlayer, openApp }) => {
+    const players = [await createPlayer(), await createPlayer()];
+    const path = `/chats/${await createDirectChat(...players)}`;
+    const pages = [await openApp(players[0], path), await openApp(players[1], path)];
+    await sendMessage(pages[0], 'oldest');
+    await expect(pages[1].getByText('oldest')).toBeVisible();
+    await Promise.all(
+        pages.map(async (page) => {
+            for (let index = 0; index < 26; index++) {
+                await sendMessage(page, `message ${index}`);
+            }
+            await expect(page.getByText('Sending…')).toHaveCount(0);
+        })
+    );
+    const page = await openApp(players[0], path);
+    await getBubbles(page, /message 25/)
+        .first()
+        .hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, -1500);
+        await expect(getBubbles(page, /^You: oldest/)).toBeInViewport({ timeout: 500 });
+    }).toPass();
+});
