@@ -4,6 +4,7 @@ from dev.seed.chats import seed_chats
 from dev.seed.game_accounts import seed_game_accounts
 from dev.seed.players import seed_players
 from dev.seed.posts import seed_posts
+from dev.seed.store import seed_store
 from offangle.core.context import AppContext
 from offangle.users.models import User
 
@@ -17,3 +18,4 @@ async def seed_database(context: AppContext) -> None:
     await seed_game_accounts(context, players)
     await seed_posts(context, players)
     await seed_chats(context, players)
+    await seed_store(context, players)
