@@ -1,60 +1,76 @@
-"""Runs against `rclone serve s3` (rclone 1.65 or newer) on loopback."""
+"""Runs against SeaweedFS (`weed` on the PATH), an S3-compatible server, on loopback."""
 
 import asyncio
-from contextlib import suppress
+import os
+import subprocess
 from datetime import timedelta
+from uuid import uuid4
 
+import httpx
 import pytest
 from sqlalchemy import delete, select
 
-from benchmarks.harness import wait_until_listening
-from offangle.media.models import Media
-from offangle.media.storage import delete_user_files, open_storage
+from offangle.media.models import Media, MediaKind
+from offangle.media.storage import delete_user_files, open_storage, put_files
 from offangle.media.tasks import delete_orphaned_media_files
 from tests.media.support import download_image, encode_image, post_media, upload_media
 from tests.support import find_free_port, get_error
 
-
-@pytest.fixture
-def bucket_directory(tmp_path):
-    directory = tmp_path / "s3" / "offangle"
-    directory.mkdir(parents=True)
-    return directory
+BUCKET = "offangle"
+CREDENTIALS = {"AWS_ACCESS_KEY_ID": "test-access-key", "AWS_SECRET_ACCESS_KEY": "test-secret-key"}
+STARTUP_TIMEOUT_SECONDS = 90
+POLL_INTERVAL_SECONDS = 0.2
 
 
-@pytest.fixture
-async def s3_server(bucket_directory, monkeypatch):
-    port = find_free_port()
-    monkeypatch.setenv("AWS_ENDPOINT_URL", f"http://127.0.0.1:{port}")
-    monkeypatch.setenv("AWS_ACCESS_KEY_ID", "test-access-key")
-    monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test-secret-key")
-    open_storage.cache_clear()
+async def create_bucket(ports):
+    """Wait until the master can assign a volume. The filer needs no signature, and its directories are the buckets."""
+    async with asyncio.timeout(STARTUP_TIMEOUT_SECONDS), httpx.AsyncClient(trust_env=False) as client:
+        while True:
+            try:
+                (await client.get(f"http://127.0.0.1:{ports['master.port']}/dir/assign")).raise_for_status()
+                await client.get(f"http://127.0.0.1:{ports['s3.port']}/healthz")
+                (await client.post(f"http://127.0.0.1:{ports['filer.port']}/buckets/{BUCKET}/")).raise_for_status()
+                return
+            except httpx.HTTPError:
+                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@pytest.fixture(scope="module")
+async def s3_endpoint(tmp_path_factory):
+    directory = tmp_path_factory.mktemp("s3")
+    components = ["master", "volume", "filer", "s3"]
+    ports = {f"{component}.{name}": find_free_port() for component in components for name in ["port", "port.grpc"]}
     process = await asyncio.create_subprocess_exec(
-        *["rclone", "serve", "s3", bucket_directory.parent, f"--addr=127.0.0.1:{port}"],
-        *["--auth-key=test-access-key,test-secret-key", "--config=", "--quiet"],
+        *["weed", "server", "-s3", "-ip=127.0.0.1", f"-dir={directory}", "-s3.port.iceberg=0"],
+        *["-master.volumeSizeLimitMB=64", "-master.telemetry=false", "-master.peers=none", "-volume.max=32"],
+        *[f"-{name}={port}" for name, port in ports.items()],
+        cwd=directory,
+        env=os.environ | CREDENTIALS,
+        stderr=subprocess.DEVNULL,
     )
     try:
-        await wait_until_listening(port)
-        yield process
+        await create_bucket(ports)
+        yield f"http://127.0.0.1:{ports['s3.port']}"
     finally:
-        with suppress(ProcessLookupError):
-            process.kill()
+        process.kill()
         await process.wait()
 
 
 @pytest.fixture
-def settings(base_settings, s3_server):
-    return base_settings.model_copy(update={"media_storage_url": "s3://offangle/media"})
+def settings(base_settings, s3_endpoint, monkeypatch):
+    for name, value in {**CREDENTIALS, "AWS_ENDPOINT_URL": s3_endpoint}.items():
+        monkeypatch.setenv(name, value)
+    return base_settings.model_copy(update={"media_storage_url": f"s3://{BUCKET}/{uuid4()}"})
 
 
-def list_objects(bucket_directory):
-    return list(bucket_directory.glob("media/*/*"))
+async def list_objects(settings):
+    return await open_storage(settings.media_storage_url).list().collect_async()
 
 
-async def test_image_is_stored_in_the_bucket_and_served(player, client, bucket_directory):
+async def test_image_is_stored_in_the_bucket_and_served(player, client, settings):
     media = await upload_media(player)
 
-    assert len(list_objects(bucket_directory)) == 2
+    assert len(await list_objects(settings)) == 2
     assert (await download_image(client, media["url"])).size == (60, 40)
 
 
@@ -66,15 +82,15 @@ async def test_video_is_served_by_range(pro_player, client, encode_video):
     assert (response.status_code, response.content) == (206, b"ftyp")
 
 
-async def test_users_files_are_deleted(player, context, bucket_directory):
+async def test_users_files_are_deleted(player, context, settings):
     await upload_media(player)
 
     await delete_user_files(context, player.user.id)
 
-    assert list_objects(bucket_directory) == []
+    assert await list_objects(settings) == []
 
 
-async def test_files_without_a_row_are_deleted(player, context, session, clock, bucket_directory):
+async def test_files_without_a_row_are_deleted(player, context, session, clock, settings):
     await upload_media(player)
     await session.execute(delete(Media))
     await session.commit()
@@ -82,12 +98,21 @@ async def test_files_without_a_row_are_deleted(player, context, session, clock, 
 
     await delete_orphaned_media_files(context)
 
-    assert list_objects(bucket_directory) == []
+    assert await list_objects(settings) == []
 
 
-async def test_upload_during_an_outage_gives_503_and_no_row(player, session, s3_server):
-    s3_server.kill()
-    await s3_server.wait()
+async def test_file_larger_than_one_part_is_stored_whole(context, player, settings, client, tmp_path):
+    media = await upload_media(player)
+    content = os.urandom(11 * 1024 * 1024)
+    (tmp_path / "image.webp").write_bytes(content)
+
+    await put_files(context, Media(owner_id=player.user.id, key=media["key"], kind=MediaKind.IMAGE), tmp_path)
+
+    assert (await client.get(media["url"])).content == content
+
+
+async def test_wrong_secret_key_gives_503_and_no_row(player, session, monkeypatch):
+    monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "wrong-secret-key")
 
     response = await post_media(player, encode_image())
 
