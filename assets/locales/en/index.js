@@ -1,6 +1,7 @@
 import appStrings from './app.json';
 import chatsStrings from './chats.json';
 import commentsStrings from './comments.json';
+import composerStrings from './composer.json';
 import controlsStrings from './controls.json';
 import conversationStrings from './conversation.json';
 import countryFieldStrings from './countryField.json';
@@ -40,6 +41,7 @@ export default {
     app: appStrings,
     chats: chatsStrings,
     comments: commentsStrings,
+    composer: composerStrings,
     controls: controlsStrings,
     conversation: conversationStrings,
     countryField: countryFieldStrings,

@@ -8,6 +8,7 @@ from uuid import uuid4
 
 import httpx
 import pytest
+from obstore.store import S3Store
 from sqlalchemy import delete, select
 
 from offangle.media.models import Media, MediaKind
@@ -23,11 +24,10 @@ POLL_INTERVAL_SECONDS = 0.2
 
 
 async def create_bucket(ports):
-    """Wait until the master can assign a volume. The filer needs no signature, and its directories are the buckets."""
+    """Wait for the server and create the bucket as a directory of the filer, which needs no signature."""
     async with asyncio.timeout(STARTUP_TIMEOUT_SECONDS), httpx.AsyncClient(trust_env=False) as client:
         while True:
             try:
-                (await client.get(f"http://127.0.0.1:{ports['master.port']}/dir/assign")).raise_for_status()
                 await client.get(f"http://127.0.0.1:{ports['s3.port']}/healthz")
                 (await client.post(f"http://127.0.0.1:{ports['filer.port']}/buckets/{BUCKET}/")).raise_for_status()
                 return
@@ -50,7 +50,11 @@ async def s3_endpoint(tmp_path_factory):
     )
     try:
         await create_bucket(ports)
-        yield f"http://127.0.0.1:{ports['s3.port']}"
+        endpoint = f"http://127.0.0.1:{ports['s3.port']}"
+        # The first write waits about 15 seconds for the cluster, which is close to the application's timeout.
+        store = S3Store(BUCKET, endpoint=endpoint, client_options={"allow_http": True}, **CREDENTIALS)
+        await store.put_async("ready", b"ready")
+        yield endpoint
     finally:
         process.kill()
         await process.wait()

@@ -3,6 +3,7 @@ export * from './Catalog';
 export * from './Chat';
 export * from './ChatDetails';
 export * from './Chats';
+export * from './Composer';
 export * from './CreateProfile';
 export * from './EditProfile';
 export * from './Feed';
