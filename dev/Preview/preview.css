@@ -21,6 +21,11 @@ textarea {
     outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+    field-sizing: content;
+}
+
 @font-face {
     font-family: HindVadodara-Regular;
     src: url('../../assets/fonts/HindVadodara-Regular.ttf');
