@@ -7,8 +7,10 @@ import conversationStrings from './conversation.json';
 import countryFieldStrings from './countryField.json';
 import createProfileStrings from './createProfile.json';
 import deviceStrings from './device.json';
+import duoListingRowStrings from './duoListingRow.json';
 import editProfileStrings from './editProfile.json';
 import feedStrings from './feed.json';
+import findDuoStrings from './findDuo.json';
 import followListStrings from './followList.json';
 import gameStrings from './game.json';
 import gameAccountsStrings from './gameAccounts.json';
@@ -19,6 +21,8 @@ import linkAccountStrings from './linkAccount.json';
 import matchDetailStrings from './matchDetail.json';
 import matchesStrings from './matches.json';
 import mediaStrings from './media.json';
+import notificationSettingsStrings from './notificationSettings.json';
+import notificationsStrings from './notifications.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
 import playerRowStrings from './playerRow.json';
 import postDetailStrings from './postDetail.json';
@@ -47,8 +51,10 @@ export default {
     countryField: countryFieldStrings,
     createProfile: createProfileStrings,
     device: deviceStrings,
+    duoListingRow: duoListingRowStrings,
     editProfile: editProfileStrings,
     feed: feedStrings,
+    findDuo: findDuoStrings,
     followList: followListStrings,
     game: gameStrings,
     gameAccounts: gameAccountsStrings,
@@ -59,6 +65,8 @@ export default {
     matchDetail: matchDetailStrings,
     matches: matchesStrings,
     media: mediaStrings,
+    notificationSettings: notificationSettingsStrings,
+    notifications: notificationsStrings,
     onboardingHeader: onboardingHeaderStrings,
     playerRow: playerRowStrings,
     postDetail: postDetailStrings,

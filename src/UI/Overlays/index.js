@@ -1,1 +1,2 @@
+export * from './NotificationListener';
 export * from './TabBar';
