@@ -12,6 +12,7 @@ from dev.provider.accounts import AccountKind, AccountOptions, FakeAccount
 from dev.provider.catalog import IMAGE_DIRECTORY, ITEM_CATALOG, SKIN_IDS
 from dev.provider.fake import ConsentRequest, FakeGameProvider
 from dev.provider.switches import ALL_ACCOUNTS, SwitchName
+from dev.store import expire_store_snapshots
 from offangle.core.context import AppContext
 from offangle.core.dependencies import Context
 
@@ -131,8 +132,9 @@ async def update_switch(name: SwitchName, body: SwitchUpdate, provider: Provider
 
 
 @router.post("/store-resets", status_code=204)
-async def create_store_reset(body: StoreResetCreate, provider: Provider) -> None:
+async def create_store_reset(body: StoreResetCreate, provider: Provider, context: Context) -> None:
     await provider.switches.reset_store(body.player_id, item_id=body.item_id)
+    await expire_store_snapshots(context)
 
 
 @router.post("/played-matches", status_code=204)

@@ -3,7 +3,8 @@ from datetime import timedelta
 
 from fastapi import Response
 
-from offangle.provider.content import Act, Agent
+from offangle.provider.content import Act, Agent, Content
+from offangle.provider.http.cache import CachedRecord
 from offangle.provider.storefront import CatalogBundle, CatalogItem
 from tests.provider.records import ASCENT_ID, JETT_ID
 
@@ -133,3 +134,25 @@ async def test_outage_without_a_copy_serves_built_in_names_and_delays_the_retry(
     content = await http_provider.get_content()
 
     assert (content.maps_by_id[ASCENT_ID].name, mock.request_counts["content"]) == ("Ascent", 1)
+
+
+async def test_running_fetch_does_not_delay_callers_that_have_a_copy(context, clock):
+    responses = asyncio.Queue()
+    fetch_started = asyncio.Event()
+
+    async def fetch_content():
+        fetch_started.set()
+        return await responses.get()
+
+    cache = CachedRecord(context.redis, clock, "content", Content(), fetch_content)
+    responses.put_nowait(Content(acts=[Act(id="act", name="Stored")]))
+    await cache.get_value()
+    clock.advance(timedelta(hours=6))
+    fetch_started.clear()
+    fetching_call = asyncio.create_task(cache.get_value())
+    await fetch_started.wait()
+
+    content = await asyncio.wait_for(cache.get_value(), timeout=5)
+
+    fetching_call.cancel()
+    assert content.acts[0].name == "Stored"

@@ -6,7 +6,7 @@ import pytest
 from fastapi import Response
 
 from tests.provider.mock_server import NO_RESPONSE, open_consent_page
-from tests.provider.records import START_MILLIS, build_match, build_player
+from tests.provider.records import START_MILLIS, build_match, build_offer, build_player, build_storefront
 from tests.support import get_error
 
 NEW_MATCH = build_match(matchId="match-2", gameStartMillis=START_MILLIS + 1)
@@ -24,6 +24,11 @@ class LinkedAccount:
     async def sync(self):
         (await self._client.post(f"{self._path}/sync")).raise_for_status()
         await self.run_jobs()
+
+    async def refresh_store(self):
+        """Return the store after a manual refresh. The in-process client waits for the background fetch."""
+        (await self._client.post(f"{self._path}/store/refreshes")).raise_for_status()
+        return await self.get_json("store")
 
     async def get_state(self):
         """Return the token status, the sync status and the ids of the stored matches."""
@@ -189,3 +194,41 @@ async def test_second_sync_fetches_no_match(account, mock):
     await account.sync()
 
     assert (mock.request_counts["match-lists"], mock.request_counts["matches"]) == (2, 1)
+
+
+def list_daily_offers(store):
+    return [(offer["item"]["name"], offer["price"]["amount"]) for offer in store["storefront"]["daily"]["offers"]]
+
+
+async def test_offer_with_an_unknown_catalog_id_keeps_its_row(account, mock):
+    mock.storefront = build_storefront(offers=[build_offer("skin-1"), build_offer("unlisted", price=875)])
+
+    assert list_daily_offers(await account.refresh_store()) == [("Cinderwake", 1775), (None, 875)]
+
+
+async def test_store_401_with_a_working_refresh_shows_the_store(account, mock):
+    mock.access_tokens.clear()
+
+    assert list_daily_offers(await account.refresh_store()) == [("Cinderwake", 1775)]
+
+
+@pytest.mark.parametrize(
+    "response",
+    [Response(status_code=401), Response(status_code=429), Response(status_code=503), Response("{}")],
+    ids=["rejected key", "rate limit", "server error", "malformed record"],
+)
+async def test_store_failure_keeps_the_stored_offers_and_the_link(account, mock, clock, response):
+    await account.refresh_store()
+    clock.advance(timedelta(seconds=60))
+    mock.overrides["store"] = response
+
+    store = await account.refresh_store()
+
+    assert (store["failure"], list_daily_offers(store)) == ("provider_failed", [("Cinderwake", 1775)])
+    assert await account.get_state() == ("valid", "idle", ["match-1"])
+
+
+async def test_store_without_a_url_is_unsupported(account, context, create_http_provider):
+    context.services.game_provider = await create_http_provider(store_url=None)
+
+    assert (await account.refresh_store())["failure"] == "unsupported"

@@ -21,7 +21,7 @@ RecordT = TypeVar("RecordT", bound=Record)
 
 
 class CachedRecord(Generic[RecordT]):
-    """While `fetch` fails, the last copy is served, or `fallback` if there has never been one."""
+    """While `fetch` runs or fails, the last copy is served. `fallback` is served if the first fetch fails."""
 
     def __init__(
         self, redis: Redis, clock: Clock, name: str, fallback: RecordT, fetch: Callable[[], Awaitable[RecordT]]
@@ -31,11 +31,14 @@ class CachedRecord(Generic[RecordT]):
         self._document_key = f"provider:cache:{name}"
         self._expiry_key = f"provider:cache:{name}:expires_at"
         self._fetch = fetch
+        self._fallback = fallback
         self._value = fallback
         self._expires_at: datetime | None = None
         self._lock = asyncio.Lock()
 
     async def get_value(self) -> RecordT:
+        if self._lock.locked() and self._value is not self._fallback:
+            return self._value
         async with self._lock:
             if self._is_expired():
                 await self._load_shared_copy()
@@ -53,11 +56,12 @@ class CachedRecord(Generic[RecordT]):
             self._expires_at = datetime.fromisoformat(expires_at)
 
     async def _fetch_copy(self) -> None:
+        # Set first, so that a fetch that the caller cancels also delays the next attempt.
+        self._expires_at = self._clock.now + RETRY_INTERVAL
         try:
             self._value = await self._fetch()
         except ProviderError as error:
             logger.warning("provider_content_not_fetched", key=self._document_key, error=repr(error))
-            self._expires_at = self._clock.now + RETRY_INTERVAL
             return
         self._expires_at = self._clock.now + MAX_AGE
         await self._redis.mset(
