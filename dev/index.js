@@ -3,4 +3,6 @@ import { createNativeServices } from 'Services/Native';
 
 import { registerApp } from 'App/registerApp';
 
-registerApp(createNativeServices({ defaultApiUrl: 'http://localhost:8000' }));
+import { addVendorFakes } from './Fakes/addVendorFakes';
+
+registerApp(addVendorFakes(createNativeServices({ defaultApiUrl: 'http://localhost:8000' })));

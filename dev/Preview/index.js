@@ -2,7 +2,8 @@ import { AppRegistry } from 'react-native';
 
 import { registerApp } from 'App/registerApp';
 
+import { addVendorFakes } from '../Fakes/addVendorFakes';
 import { createBrowserServices } from './Services';
 
-const appName = registerApp(createBrowserServices());
+const appName = registerApp(addVendorFakes(createBrowserServices()));
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

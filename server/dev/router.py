@@ -14,6 +14,7 @@ from dev.database import delete_all_data
 from dev.game_accounts import router as game_accounts_router
 from dev.mail_inbox import ReceivedMail, list_received_mail
 from dev.provider import router as provider_routes
+from dev.push import router as push_routes
 from dev.seed import seed_database
 from dev.seed.players import TEST_LOGINS
 from dev.users import create_session_token, create_user
@@ -23,11 +24,12 @@ from offangle.core.schemas import Schema
 from offangle.users.models import User
 
 # Each returns the HTML of one fake's switches.
-PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [provider_routes.render_panel]
+PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [provider_routes.render_panel, push_routes.render_panel]
 
 router = APIRouter()
 router.include_router(provider_routes.router)
 router.include_router(game_accounts_router)
+router.include_router(push_routes.router)
 templates = Jinja2Templates(Path(__file__).parent / "templates")
 
 

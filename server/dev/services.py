@@ -1,4 +1,5 @@
 from dev.provider.fake import FakeGameProvider
+from dev.push.fake import FakePushSender
 from dev.settings import DevelopmentEnvironment
 from offangle.core.clock import SystemClock
 from offangle.core.context import Services, create_redis
@@ -10,4 +11,5 @@ def create_fake_services(environment: DevelopmentEnvironment) -> Services:
     return Services(
         job_queue=CeleryJobQueue(environment.redis_url),
         game_provider=FakeGameProvider(redis, SystemClock(), environment.api_url, environment.recordings_directory),
+        push_sender=FakePushSender(redis),
     )

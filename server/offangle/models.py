@@ -1,8 +1,10 @@
 """Imports every model, so that `metadata` describes the whole schema."""
 
 import offangle.auth.models
+import offangle.billing.boost_models
 import offangle.billing.models
 import offangle.conversations.models
+import offangle.duo_search.models
 import offangle.game_accounts.models
 import offangle.media.models
 import offangle.moderation.models

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { SocketProvider } from 'Api/SocketContext';
 import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
+import { NotificationListener } from 'UI/Overlays';
 
 import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
@@ -51,6 +52,7 @@ function MainNavigator({ initialState }) {
                     <Stack.Screen key={name} name={name} component={getScreen(name)} />
                 ))}
             </Stack.Navigator>
+            <NotificationListener />
         </NavigationRoot>
     );
 }

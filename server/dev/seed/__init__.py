@@ -1,7 +1,9 @@
 from sqlalchemy import exists, select
 
+from dev.seed.boosts import seed_boosts
 from dev.seed.chats import seed_chats
 from dev.seed.game_accounts import seed_game_accounts
+from dev.seed.notifications import seed_notifications
 from dev.seed.players import seed_players
 from dev.seed.posts import seed_posts
 from dev.seed.store import seed_store
@@ -19,3 +21,5 @@ async def seed_database(context: AppContext) -> None:
     await seed_posts(context, players)
     await seed_chats(context, players)
     await seed_store(context, players)
+    await seed_boosts(context, players)
+    await seed_notifications(context, players)

@@ -5,8 +5,6 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-import offangle.billing.boost_models
-import offangle.duo_search.models  # noqa: F401
 from offangle.core.database import Base
 
 
