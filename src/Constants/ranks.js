@@ -1,7 +1,6 @@
 export const UNRANKED_TIER = 0;
 export const LOWEST_RANKED_TIER = 3;
 export const HIGHEST_TIER = 27;
-export const DIVISIONS_PER_RANK = 3;
 
 /**
  * A tier is the API's number (0 to 27), a rank is a group of tiers (Gold), and a division is a tier's position in its

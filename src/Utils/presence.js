@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-const ONLINE_WINDOW_MINUTES = 5;
+const ONLINE_WINDOW_MINUTES = 3;
 
 /** Tells whether a user with this `last_active_at` is shown as online. */
 export function isRecentlyActive(lastActiveAt, now = Date.now()) {

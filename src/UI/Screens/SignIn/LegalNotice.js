@@ -44,11 +44,13 @@ export function LegalNotice() {
                         <Text variant='caption' color='textMuted'>
                             {t('signIn.agreement')}
                         </Text>
-                        <LegalLink label={t('signIn.terms')} url={config.terms_url} />
-                        <Text variant='caption' color='textMuted'>
-                            {t('signIn.and')}
-                        </Text>
-                        <LegalLink label={t('signIn.privacyPolicy')} url={config.privacy_url} />
+                        <View style={styles.linkGroup}>
+                            <LegalLink label={t('signIn.terms')} url={config.terms_url} />
+                            <Text variant='caption' color='textMuted'>
+                                {t('signIn.and')}
+                            </Text>
+                            <LegalLink label={t('signIn.privacyPolicy')} url={config.privacy_url} />
+                        </View>
                     </>
                 ) : null}
             </View>

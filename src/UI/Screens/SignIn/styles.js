@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
         justifyContent: 'center',
         minHeight: sizes.touchTarget
     },
+    linkGroup: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     link: {
         minWidth: sizes.touchTarget,
         minHeight: sizes.touchTarget,

@@ -18,6 +18,8 @@ import { styles } from './styles';
 // Three tags fit on one line when their labels total this many characters, in a window at least this wide.
 const MAX_TAG_CHARACTER_COUNT = 16;
 const MIN_WINDOW_WIDTH_FOR_THREE_TAGS = 385;
+// In a narrower window, the activity would leave the handle only a few characters.
+const MIN_WINDOW_WIDTH_FOR_ACTIVITY = 360;
 
 /** Returns the one or two agents whose tags fit beside the playstyle's. */
 function selectTaggedAgents(agents, playstyleLabel, windowWidth) {
@@ -85,7 +87,7 @@ export const PlayerRow = memo(function PlayerRow({ player, onPress, style }) {
                         {handle}
                     </Text>
                     <Flag country={country} />
-                    {activity ? (
+                    {activity && windowWidth >= MIN_WINDOW_WIDTH_FOR_ACTIVITY ? (
                         <Text
                             variant='caption'
                             color={isOnline ? 'success' : 'textMuted'}

@@ -1,9 +1,6 @@
-import { useEffect, useState } from 'react';
-
 import { useHandleAvailability } from 'Queries/ownProfile';
+import { useDebouncedValue } from 'UI/Components';
 import { HANDLE_SCHEMA } from './profileSchema';
-
-const DEBOUNCE_DELAY_MS = 350;
 
 /**
  * Asks the server about a well-formed handle once typing pauses.
@@ -12,14 +9,9 @@ const DEBOUNCE_DELAY_MS = 350;
  *     fails. Saving checks again in every case.
  */
 export function useHandleStatus(handle, savedHandle) {
-    const [debouncedHandle, setDebouncedHandle] = useState(handle);
+    const debouncedHandle = useDebouncedValue(handle);
     const needsCheck = handle !== savedHandle && HANDLE_SCHEMA.isValidSync(handle);
     const query = useHandleAvailability(needsCheck && handle === debouncedHandle ? handle : null);
-
-    useEffect(() => {
-        const timer = setTimeout(() => setDebouncedHandle(handle), DEBOUNCE_DELAY_MS);
-        return () => clearTimeout(timer);
-    }, [handle]);
 
     if (!needsCheck || query.isError || query.isPaused) {
         return null;
