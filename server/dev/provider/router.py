@@ -17,6 +17,7 @@ from offangle.core.context import AppContext
 from offangle.core.dependencies import Context
 
 IMAGE_PATHS = {path.name: path for path in IMAGE_DIRECTORY.iterdir()}
+STORE_SWITCHES = ("night_market", "store_unavailable")
 
 router = APIRouter(prefix="/dev/provider")
 templates = Jinja2Templates(Path(__file__).parent / "templates")
@@ -127,8 +128,10 @@ async def create_approval(body: ApprovalCreate, provider: Provider) -> dict[str,
 
 
 @router.put("/switches/{name}", status_code=204)
-async def update_switch(name: SwitchName, body: SwitchUpdate, provider: Provider) -> None:
+async def update_switch(name: SwitchName, body: SwitchUpdate, provider: Provider, context: Context) -> None:
     await provider.switches.set_enabled(name, body.is_enabled, body.player_id)
+    if name in STORE_SWITCHES:
+        await expire_store_snapshots(context)
 
 
 @router.post("/store-resets", status_code=204)
