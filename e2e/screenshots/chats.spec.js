@@ -9,7 +9,8 @@ async function pressButton(page, name) {
 }
 
 test('seeded chats', async ({ api, createPlayer, openApp }) => {
-    await api.post('/dev/seed');
+    test.slow();
+    await api.post('/dev/seed', { timeout: 0 });
     const page = await openApp(await createPlayer({ handle: 'offpeak' }), '/chats');
     await expect(page.getByText('Friday five-stack')).toBeVisible();
     await saveScreenshot(page, 'chats');

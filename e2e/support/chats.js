@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from './environment';
 import { expect } from './fixtures';
 
 export async function createDirectChat(player, otherPlayer) {
@@ -12,6 +15,25 @@ export async function sendMessage(page, text) {
     await getMessageInput(page).fill(text);
     await page.getByRole('button', { name: 'Send', exact: true }).click();
     await expect(getMessageInput(page)).toHaveValue('');
+}
+
+/** Stores messages as `player` without their app. It borrows the WebSocket of `page`, because Node 20 has none. */
+export async function sendMessagesAs(page, player, conversationId, bodies) {
+    const frames = [
+        { type: 'authenticate', token: player.token },
+        ...bodies.map((body) => ({ type: 'message', conversation_id: conversationId, client_id: randomUUID(), body })),
+        // Frames are handled in order, so this one's reply follows the last message.
+        { type: 'heartbeat', request_id: 0 }
+    ];
+    await page.evaluate(
+        ([url, texts]) =>
+            new Promise((resolve) => {
+                const socket = new WebSocket(url);
+                socket.onopen = () => texts.forEach((text) => socket.send(text));
+                socket.onmessage = ({ data }) => JSON.parse(data).type === 'reply' && resolve(socket.close());
+            }),
+        [`${API_URL.replace('http', 'ws')}/socket`, frames.map((frame) => JSON.stringify(frame))]
+    );
 }
 
 /**

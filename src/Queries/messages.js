@@ -41,6 +41,8 @@ export function useMessageLog(conversationId) {
             return mergeNewestPage(queryClient.getQueryData(queryKey), page, 0);
         },
         gcTime: LOG_LIFETIME_MS,
+        // It compares by index, so a new message would copy every older one and render every row again.
+        structuralSharing: false,
         refetchOnMount: 'always',
         // A refetch would drop the older pages that the user is reading. The gap fetch covers both cases.
         refetchOnWindowFocus: false,
