@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { spacing } from 'Assets/theme';
 import { useChats } from 'Queries/chats';
 import { MAX_HANDLE_QUERY_LENGTH, useHandleSearch } from 'Queries/players';
-import { EmptyState, PagedList, SearchField, SectionTitle } from 'UI/Components';
+import { EmptyState, PagedList, SearchField, SectionTitle, useDebouncedValue } from 'UI/Components';
 import { OfflineBanner, QueryFallback } from 'UI/Widgets';
 
 import { PlayerOption } from './PlayerOption';
@@ -32,8 +32,9 @@ function useRecentPlayers() {
 export function PlayerPicker({ onPress, selectedIds, memberIds, pendingId = null, shortcut }) {
     const { t } = useTranslation();
     const [searchText, setSearchText] = useState('');
-    const isSearching = searchText.trim() !== '';
-    const search = useHandleSearch(searchText, { enabled: isSearching });
+    const handle = useDebouncedValue(searchText.trim());
+    const isSearching = searchText !== '' && handle !== '';
+    const search = useHandleSearch(handle, { enabled: isSearching });
     const recentPlayers = useRecentPlayers();
     const { query, listProps } = isSearching ? search : recentPlayers;
     const emptyKey = isSearching ? 'chats.picker.noResults' : 'chats.picker.noContacts';

@@ -72,7 +72,6 @@ export function InputBar({ conversationId, isConnected, onSend }) {
             <View style={styles.inputRow}>
                 <TextField
                     multiline
-                    rows={1}
                     aria-label={t('conversation.input')}
                     placeholder={t('conversation.input')}
                     value={text}
