@@ -39,8 +39,3 @@ export function formatPriceLabel(price) {
         ? t('storeItem.discountedPrice', { price: label, base: formatNumber(price.base_amount) })
         : label;
 }
-
-/** The provider's image URLs are absolute, or relative to the API. */
-export function resolveImageUrl(imageUrl, apiUrl) {
-    return imageUrl.startsWith('/') ? apiUrl + imageUrl : imageUrl;
-}

@@ -5,7 +5,7 @@ import { Image, View } from 'react-native';
 import { colors, radii } from 'Assets/theme';
 import { useServices } from 'Services';
 import { Card, Gradient, Icon, Text } from 'UI/Primitives';
-import { resolveImageUrl } from 'Utils/store';
+import { resolveImageUrl } from 'Utils/urls';
 import { Price } from '../Price';
 import { TimeLeft } from '../TimeLeft';
 import { styles } from './styles';

@@ -5,7 +5,7 @@ import { Image, View } from 'react-native';
 
 import { useServices } from 'Services';
 import { Icon } from 'UI/Primitives';
-import { resolveImageUrl } from 'Utils/store';
+import { resolveImageUrl } from 'Utils/urls';
 import { styles } from './styles';
 
 /**
