@@ -1,11 +1,10 @@
-/** Links an account of the fake provider without its matches, which the Store does not need. */
-export async function linkStoreAccount(api, player, options = {}) {
-    const path = `/dev/players/${player.id}/game-accounts?is_synced=false`;
-    return (await api.post(path, { data: { tag: '0707', ...options } })).json();
-}
+import { linkFakeAccount } from './stats';
 
-export function setProviderSwitch(api, name, isEnabled) {
-    return api.put(`/dev/provider/switches/${name}`, { data: { is_enabled: isEnabled } });
+export { setProviderSwitch } from './stats';
+
+/** Links an account of the fake provider without its matches, which the Store does not need. */
+export function linkStoreAccount(api, player, options) {
+    return linkFakeAccount(api, player, { isSynced: false, ...options });
 }
 
 export function clickButton(page, name) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStore } from 'Queries/store';
+import { useWishlist } from 'Queries/wishlist';
 import { Screen, ScreenScrollView } from 'UI/Components';
 import { AccountNotices, OfflineBanner, QueryFallback } from 'UI/Widgets';
 import { MissingStore } from './MissingStore';
@@ -24,6 +25,8 @@ export function AccountStore({ account, header }) {
     const store = query.data;
     const refresh = useManualRefresh(account, store);
     const sharing = useStoreSharing();
+    // Loads beside the store, so that the hearts are right when the offers appear.
+    useWishlist({ notifyOnChangeProps: [] });
 
     return (
         <View style={styles.fill}>

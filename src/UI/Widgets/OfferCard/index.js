@@ -17,10 +17,17 @@ const COMPACT_IMAGE_HEIGHT = 56;
  * @param {object} props
  * @param {import('Queries/store').Offer} props.offer
  * @param {boolean} [props.isCompact] For a row of three.
+ * @param {boolean} [props.hasBadgeSpace] Moves the art below the position of the discount badge.
  * @param {boolean} [props.hasWishlistButton] Defaults to true.
  * @param {() => void} [props.onImageLoadEnd]
  */
-export function OfferCard({ offer, isCompact = false, hasWishlistButton = true, onImageLoadEnd }) {
+export function OfferCard({
+    offer,
+    isCompact = false,
+    hasBadgeSpace = false,
+    hasWishlistButton = true,
+    onImageLoadEnd
+}) {
     const { t } = useTranslation();
     const { item, price, quantity } = offer;
     const percent = price?.discount_percent;
@@ -31,7 +38,7 @@ export function OfferCard({ offer, isCompact = false, hasWishlistButton = true, 
             tint={item.type === 'skin' ? (item.accent_color ?? offerTints.aurora) : undefined}
             style={[styles.card, isCompact && styles.compactCard]}
         >
-            <View style={[styles.art, percent && styles.artUnderBadge]}>
+            <View style={[styles.art, hasBadgeSpace && styles.artUnderBadge]}>
                 <ItemImage
                     item={item}
                     height={isCompact ? COMPACT_IMAGE_HEIGHT : IMAGE_HEIGHT}

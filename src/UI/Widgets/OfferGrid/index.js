@@ -21,13 +21,19 @@ function splitIntoRows(offers, columnCount) {
  */
 export function OfferGrid({ offers, columnCount = 2, isStaggered = false, ...cardProps }) {
     const Cell = isStaggered ? StaggeredCell : PlainCell;
+    const hasBadgeSpace = offers.some(({ price }) => price?.discount_percent);
 
     return splitIntoRows(offers, columnCount).map((offerIndexes) => (
         <View key={offerIndexes[0]} style={styles.row}>
             {offerIndexes.map((index) => (
                 <Cell key={index} index={index}>
                     {offers[index] ? (
-                        <OfferCard key={offers[index].item.id} offer={offers[index]} {...cardProps} />
+                        <OfferCard
+                            key={offers[index].item.id}
+                            offer={offers[index]}
+                            hasBadgeSpace={hasBadgeSpace}
+                            {...cardProps}
+                        />
                     ) : null}
                 </Cell>
             ))}
