@@ -26,6 +26,8 @@ export function useFeed(feed) {
     return usePagedQuery({
         queryKey: buildFeedKey(feed),
         fetchPage: (cursor) => api.get('/posts', { params: { query: { feed, cursor } } }),
+        // New posts would move the ones that a user who has scrolled far is reading.
+        refetchOnWindowFocus: (query) => (query.state.data?.pages.length ?? 0) <= 1,
         meta: PERSISTED
     });
 }

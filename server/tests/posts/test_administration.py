@@ -3,22 +3,22 @@ from uuid import UUID
 import pytest
 from sqlalchemy import delete
 
-from offangle.media.models import Media
 from offangle.posts import administration
 from offangle.posts.models import HiddenReason
 from offangle.users.models import User
-from tests.posts.support import create_comment, create_media_key, create_post, get_post, list_texts, send_comment
+from tests.media.support import upload_media
+from tests.posts.support import create_comment, create_post, get_post, list_texts, send_comment
 from tests.support import get_error
 
 
 @pytest.fixture
-async def media_key(context, author):
-    return await create_media_key(context, author)
+async def media(author):
+    return await upload_media(author)
 
 
 @pytest.fixture
-async def hidden_post(session, author, media_key):
-    post = await create_post(author, media_keys=[media_key])
+async def hidden_post(session, author, media):
+    post = await create_post(author, media_keys=[media["key"]])
     await administration.hide_post(session, UUID(post["id"]), HiddenReason.UNDER_REVIEW)
     await session.commit()
     return post
@@ -44,20 +44,20 @@ async def test_author_sees_a_hidden_post_with_its_reason_and_no_media(author, hi
     assert (post["hidden_reason"], post["media"]) == ("under_review", [])
 
 
-async def test_hiding_a_post_hides_its_media(session, hidden_post, media_key):
-    assert (await session.get(Media, media_key)).state == "hidden"
+async def test_media_of_a_hidden_post_is_not_found(client, hidden_post, media):
+    assert (await client.get(media["url"])).status_code == 404
 
 
 async def test_hidden_post_accepts_no_comments(author, hidden_post):
     assert get_error(await send_comment(author, hidden_post)) == (403, "post_hidden")
 
 
-async def test_restored_post_returns_with_its_media(session, player, hidden_post, media_key):
+async def test_restored_post_returns_with_its_media(session, client, player, hidden_post, media):
     await administration.restore_post(session, UUID(hidden_post["id"]))
     await session.commit()
 
-    assert [media["key"] for media in (await get_post(player, hidden_post))["media"]] == [media_key]
-    assert (await session.get(Media, media_key)).state == "attached"
+    assert (await get_post(player, hidden_post))["media"] == [media]
+    assert (await client.get(media["url"])).status_code == 200
 
 
 async def test_hidden_comment_is_listed_only_for_its_author(session, author, player, post):

@@ -59,7 +59,7 @@ export function ProfileScreen({ navigation }) {
                 />
             }
         >
-            <PlayerStats userId={profile.id} />
+            {accountNames?.length === 0 ? null : <PlayerStats userId={profile.id} />}
             <Card padding={0}>
                 <ListRow
                     icon={GamepadIcon}

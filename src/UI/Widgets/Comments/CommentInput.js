@@ -39,6 +39,8 @@ export function CommentInput({ post, inputRef }) {
             <View style={styles.inputRow}>
                 <TextField
                     multiline
+                    // On a phone `rows` is also the maximum, so it applies only until there is text.
+                    rows={form.text ? undefined : 1}
                     ref={inputRef}
                     aria-label={t('comments.inputLabel')}
                     placeholder={t(isOnline ? 'comments.placeholder' : 'comments.offlinePlaceholder')}

@@ -26,6 +26,7 @@ export function LfgCard({ lfg }) {
             accessible
             testID='lfg-card'
             variant='accent'
+            padding={10}
             aria-label={[headline, tier, getCountryName(lfg.country), ...lfg.agents].join(', ')}
             style={styles.card}
         >

@@ -33,29 +33,31 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenComments, o
     const pressProps = onOpen && { onPress: () => onOpen(post), hasScale: false };
 
     return (
-        <Card role='article' style={styles.card}>
-            <AuthorLine
-                author={post.author}
-                createdAt={post.created_at}
-                avatarSize={38}
-                menuLabel={t('posts.menu.post.open')}
-                onOpenMenu={() => onOpenMenu(post)}
-            />
-            <View style={styles.body}>
-                <HiddenNotice reason={post.hidden_reason} />
-                {post.text || post.lfg || post.match ? (
-                    <Content style={styles.content} {...pressProps}>
-                        {post.text ? (
-                            <Text numberOfLines={onOpen ? MAX_LISTED_LINE_COUNT : undefined}>{post.text}</Text>
-                        ) : null}
-                        {post.match ? <MatchCard match={post.match} /> : null}
-                        {post.lfg ? <LfgCard lfg={post.lfg} /> : null}
-                    </Content>
-                ) : null}
-                <MediaGrid media={post.media} />
+        <Card role='article' padding={0}>
+            <View style={styles.card}>
+                <AuthorLine
+                    author={post.author}
+                    createdAt={post.created_at}
+                    avatarSize={38}
+                    menuLabel={t('posts.menu.post.open')}
+                    onOpenMenu={() => onOpenMenu(post)}
+                />
+                <View style={styles.body}>
+                    <HiddenNotice reason={post.hidden_reason} />
+                    {post.text || post.lfg || post.match ? (
+                        <Content style={styles.content} {...pressProps}>
+                            {post.text ? (
+                                <Text numberOfLines={onOpen ? MAX_LISTED_LINE_COUNT : undefined}>{post.text}</Text>
+                            ) : null}
+                            {post.match ? <MatchCard match={post.match} /> : null}
+                            {post.lfg ? <LfgCard lfg={post.lfg} /> : null}
+                        </Content>
+                    ) : null}
+                    <MediaGrid media={post.media} />
+                </View>
+                {/* The key resets pending likes and animations when a list recycles this card for another post. */}
+                <PostActions key={post.id} post={post} onOpenComments={() => onOpenComments(post)} />
             </View>
-            {/* The key resets pending likes and animations when a list recycles this card for another post. */}
-            <PostActions key={post.id} post={post} onOpenComments={() => onOpenComments(post)} />
         </Card>
     );
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from 'Assets/theme';
 
 export const styles = StyleSheet.create({
-    card: { paddingTop: 9, paddingBottom: 0 },
+    card: { paddingTop: 9, paddingHorizontal: spacing.cardPadding },
     body: { gap: spacing.md, marginTop: spacing.xs },
     content: { gap: spacing.md },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginHorizontal: -spacing.md },

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { colors } from 'Assets/theme';
 import { Badge } from 'UI/Components';
-import { GradientBorder, Text, Touchable } from 'UI/Primitives';
+import { Gradient, GradientBorder, Text, Touchable } from 'UI/Primitives';
 import { formatLanguages } from 'Utils/languages';
 import { formatCount } from 'Utils/numbers';
 import { PlayerTags } from '../AgentTag';
@@ -18,6 +19,11 @@ const BANNER_HEIGHT = 150;
 const AVATAR_OFFSET = 96;
 /** A longer handle needs a smaller type to fit beside the avatar. */
 const MAX_TITLE_HANDLE_LENGTH = 12;
+/** Blends the banner's dark lower edge into the screen's glows. */
+const BANNER_SHADOW_GRADIENT = {
+    angle: 180,
+    stops: [{ color: colors.background }, { color: colors.background, opacity: 0 }]
+};
 
 function FollowCount({ userId, direction, count }) {
     const { t } = useTranslation();
@@ -43,6 +49,9 @@ export function ProfileIdentity({ user, counts, topInset, action }) {
     return (
         <View style={{ paddingTop: topInset + AVATAR_OFFSET }}>
             <ProfileBanner hasFade banner={user.banner} style={[styles.banner, { height: topInset + BANNER_HEIGHT }]} />
+            <View style={[styles.bannerShadow, { top: topInset + BANNER_HEIGHT }]}>
+                <Gradient gradient={BANNER_SHADOW_GRADIENT} />
+            </View>
             <View style={styles.identity}>
                 <View style={styles.avatarRing}>
                     <Avatar user={user} size={AVATAR_SIZE} />
@@ -53,7 +62,8 @@ export function ProfileIdentity({ user, counts, topInset, action }) {
                         <Text
                             role='heading'
                             variant={user.handle.length > MAX_TITLE_HANDLE_LENGTH ? 'subheading' : 'title'}
-                            numberOfLines={2}
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
                             style={styles.shrinkingText}
                         >
                             {user.handle}

@@ -28,6 +28,7 @@ export const styles = StyleSheet.create({
     offlineBanner: { marginHorizontal: 0, marginBottom: 0 },
     sectionTitle: { marginTop: spacing.xxs },
     banner: { position: 'absolute', top: 0, left: -spacing.gutter, right: -spacing.gutter },
+    bannerShadow: { position: 'absolute', left: -spacing.gutter, right: -spacing.gutter, height: 100 },
     identity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
     avatarRing: { padding: AVATAR_RING_INSET, borderRadius: 28, backgroundColor: colors.background },
     names: { flex: 1 },

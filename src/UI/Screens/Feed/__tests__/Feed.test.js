@@ -71,6 +71,16 @@ it('opens Report from the menu of another player’s post', async () => {
     expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'post', targetId: 'post-1' });
 });
 
+it('opens the direct chat from another player’s LFG post', async () => {
+    const lfg = { rank_tier: 13, country: 'DE', looking_for: 'duo', agents: ['Sova'], mode: 'competitive' };
+    const { server, onNavigate } = await renderFeed([buildPost({ lfg })], { 'POST /direct-chats': { id: 'chat-1' } });
+
+    await pressButton('Invite kitsu_peek');
+
+    await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Chat', { conversationId: 'chat-1' }));
+    expect(server.getRequests('POST /direct-chats')[0].body).toEqual({ user_id: 'user-2' });
+});
+
 it('removes an own post after confirmation', async () => {
     await renderFeed([OWN_POST], { 'DELETE /posts/{post_id}': null });
 
