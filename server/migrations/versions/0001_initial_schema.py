@@ -507,6 +507,48 @@ def upgrade() -> None:
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
     )
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("type", sa.Enum("voice", "text", name="roomtype", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum("strats", "maps", "agents", "esports", "general", name="roomtopic", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("min_tier", sa.SmallInteger(), nullable=False),
+        sa.Column("max_tier", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum("EU", "NA", "AP", "KR", "LATAM", "BR", name="region", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.SmallInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_departure_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "close_reason",
+            sa.Enum("owner_left", "empty", "moderation", name="closereason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.CheckConstraint("min_tier <= max_tier", name=op.f("ck_rooms_tiers_are_sorted")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_rooms_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_rooms_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+        sa.UniqueConstraint("conversation_id", name=op.f("uq_rooms_conversation_id")),
+    )
+    op.create_index(op.f("ix_rooms_closed_at"), "rooms", ["closed_at"], unique=False)
+    op.create_index(
+        "ix_rooms_open", "rooms", ["created_at", "id"], unique=False, postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.create_index(op.f("ix_rooms_owner_id"), "rooms", ["owner_id"], unique=False)
+    op.create_table(
         "skipped_matches",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("match_id", sa.Text(), nullable=False),
@@ -680,9 +722,47 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("NOT is_read"),
     )
+    op.create_table(
+        "room_members",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_voice", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_self_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_muted_by_owner", sa.Boolean(), nullable=False),
+        sa.Column("is_listen_only", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_room_members_room_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_members_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_room_members")),
+    )
+    op.create_index(op.f("ix_room_members_user_id"), "room_members", ["user_id"], unique=False)
+    op.create_index(
+        "uq_room_members_one_voice_room", "room_members", ["user_id"], unique=True, postgresql_where=sa.text("is_voice")
+    )
+    op.create_table(
+        "room_restrictions",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_room_restrictions_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_room_restrictions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_room_restrictions")),
+    )
+    op.create_index(op.f("ix_room_restrictions_user_id"), "room_restrictions", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_room_restrictions_user_id"), table_name="room_restrictions")
+    op.drop_table("room_restrictions")
+    op.drop_index("uq_room_members_one_voice_room", table_name="room_members", postgresql_where=sa.text("is_voice"))
+    op.drop_index(op.f("ix_room_members_user_id"), table_name="room_members")
+    op.drop_table("room_members")
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT is_read"))
     op.drop_index(op.f("ix_notifications_recipient_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_post_id"), table_name="notifications")
@@ -697,6 +777,10 @@ def downgrade() -> None:
     op.drop_table("store_rotations")
     op.drop_table("stat_totals")
     op.drop_table("skipped_matches")
+    op.drop_index(op.f("ix_rooms_owner_id"), table_name="rooms")
+    op.drop_index("ix_rooms_open", table_name="rooms", postgresql_where=sa.text("closed_at IS NULL"))
+    op.drop_index(op.f("ix_rooms_closed_at"), table_name="rooms")
+    op.drop_table("rooms")
     op.drop_table("messages")
     op.drop_index("ix_matches_by_time", table_name="matches")
     op.drop_index("ix_matches_by_queue", table_name="matches")
