@@ -1,8 +1,7 @@
 import { expect, openTab, test } from './support/fixtures';
+import { buildProColumns } from './support/media';
 import { fillProfileForm, signInByMail } from './support/signIn';
 import { clickButton, linkStoreAccount, openConsentPage, setProviderSwitch } from './support/store';
-
-const PRO_UNTIL = '2100-01-01T00:00:00Z';
 
 async function openGameAccounts(openApp, player) {
     const page = await openApp(player, '/profile');
@@ -90,7 +89,7 @@ test('reconnecting an expired account brings its store back', async ({ api, crea
 });
 
 test('the account chosen on Store is shown on Stats and after a restart', async ({ api, createPlayer, openApp }) => {
-    const player = await createPlayer({ pro_until: PRO_UNTIL });
+    const player = await createPlayer(buildProColumns());
     await linkStoreAccount(api, player);
     await linkStoreAccount(api, player, { game_name: 'Afterblink', kind: 'season', match_count: 0 });
     const page = await openApp(player);

@@ -1,9 +1,8 @@
 import { API_URL } from '../support/environment';
 import { expect, openTab, setServerReachable, test } from '../support/fixtures';
+import { buildProColumns } from '../support/media';
 import { saveScreenshot } from '../support/screenshots';
 import { clickButton, linkStoreAccount, setProviderSwitch } from '../support/store';
-
-const PRO_UNTIL = '2100-01-01T00:00:00Z';
 
 async function saveWhenVisible(page, text, name) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -86,6 +85,8 @@ test('store while loading and offline', async ({ api, createPlayer, openApp }) =
     await expect(page.getByText('Small Orbit')).toBeVisible();
     await setServerReachable(page, false);
     await clickButton(page, 'Refresh store');
+    await expect(page.getByText('Can’t reach Offangle')).toBeVisible();
+    await expect(page.getByText('Can’t reach Offangle')).toBeHidden();
     await saveWhenVisible(page, 'You’re offline', 'store_offline');
 });
 
@@ -98,7 +99,7 @@ test('store that the provider does not supply', async ({ api, createPlayer, open
 });
 
 test('game accounts', async ({ api, createPlayer, openApp }) => {
-    const player = await createPlayer({ pro_until: PRO_UNTIL });
+    const player = await createPlayer(buildProColumns());
     await linkStoreAccount(api, player);
     await linkStoreAccount(api, player, { game_name: '真夜中のリコシェット使い手です', shard: 'ap' });
     const page = await openApp(player);

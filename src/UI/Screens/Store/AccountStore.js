@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,11 +24,18 @@ import { useManualRefresh } from './useManualRefresh';
 export function AccountStore({ account, header }) {
     const { t } = useTranslation();
     const query = useStore(account);
-    const store = query.data;
+    const { data: store, refetch } = query;
     const refresh = useManualRefresh(account, store);
     const sharing = useStoreSharing();
     // Loads beside the store, so that the hearts are right when the offers appear.
     useWishlist({ notifyOnChangeProps: [] });
+
+    // A wishlist notification opens this tab after the server has fetched newer offers.
+    useFocusEffect(
+        useCallback(() => {
+            refetch({ cancelRefetch: false });
+        }, [refetch])
+    );
 
     return (
         <View style={styles.fill}>
@@ -41,7 +50,7 @@ export function AccountStore({ account, header }) {
                     <AccountNotices expiredMessage={t('store.expiredMessage')} />
                     <QueryFallback query={query} skeleton={<StoreSkeleton />}>
                         {store?.storefront ? (
-                            <Storefront store={store} refresh={refresh} sharing={sharing} onExpire={query.refetch} />
+                            <Storefront store={store} refresh={refresh} sharing={sharing} onExpire={refetch} />
                         ) : (
                             <MissingStore query={query} refresh={refresh} />
                         )}

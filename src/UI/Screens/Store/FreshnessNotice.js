@@ -2,15 +2,16 @@ import { HistoryIcon } from '@solar-icons/react-native/outline/history';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from 'Queries/connectivity';
-import { StatusBanner } from 'UI/Components';
+import { SectionTitle, StatusBanner } from 'UI/Components';
+import { Text } from 'UI/Primitives';
 import { useNow, useSecondsUntil } from 'UI/Widgets';
 import { getEarliestExpiry } from 'Utils/store';
 import { formatLongAge } from 'Utils/time';
 
 const AGE_UPDATE_INTERVAL_MS = 30000;
 
-/** Returns the string keys of the notice's title and message, or null when the store is current. */
-function getNoticeKeys({ store, isOutdated, isOnline, canUpdate }) {
+/** Returns the string keys of the notice's title and message, or null when the offers are current. */
+function getNoticeKeys({ store, isOutdated, canUpdate }) {
     if (canUpdate && store.failure === 'unsupported') {
         return ['store.unavailable.title', 'store.unavailable.savedMessage'];
     }
@@ -23,8 +24,7 @@ function getNoticeKeys({ store, isOutdated, isOnline, canUpdate }) {
             canUpdate && store.is_fetching ? 'store.outdated.fetching' : 'store.outdated.message'
         ];
     }
-    // The offline banner already gives the age.
-    return canUpdate || !isOnline ? null : ['store.saved', 'store.outdated.message'];
+    return null;
 }
 
 /**
@@ -40,13 +40,24 @@ export function FreshnessNotice({ store, canUpdate, onExpire }) {
     const isOnline = useIsOnline();
     const now = useNow(AGE_UPDATE_INTERVAL_MS);
     const isOutdated = useSecondsUntil(getEarliestExpiry(store.storefront), onExpire) === 0;
-    const [titleKey, messageKey] = getNoticeKeys({ store, isOutdated, isOnline, canUpdate }) ?? [];
+    const [titleKey, messageKey] = getNoticeKeys({ store, isOutdated, canUpdate }) ?? [];
+    const age = formatLongAge(store.fetched_at, now);
 
-    return titleKey ? (
-        <StatusBanner
-            icon={HistoryIcon}
-            title={t(titleKey)}
-            message={t(messageKey, { age: formatLongAge(store.fetched_at, now) })}
+    if (titleKey) {
+        return <StatusBanner icon={HistoryIcon} title={t(titleKey)} message={t(messageKey, { age })} />;
+    }
+    // The offline banner already gives the age.
+    if (canUpdate || !isOnline) {
+        return null;
+    }
+    return (
+        <SectionTitle
+            title={t('store.saved')}
+            trailing={
+                <Text variant='caption' color='warning'>
+                    {t('store.updated', { age })}
+                </Text>
+            }
         />
-    ) : null;
+    );
 }

@@ -20,7 +20,7 @@ export function StoreSkeleton() {
             {offerRow}
             {offerRow}
             <Card variant='inactive'>
-                <Skeleton height={122} />
+                <Skeleton height={114} />
             </Card>
         </View>
     );
@@ -29,7 +29,7 @@ export function StoreSkeleton() {
 function OfferSkeleton() {
     return (
         <Card variant='inactive' style={[styles.fill, styles.section]}>
-            <Skeleton height={72} />
+            <Skeleton height={68} />
             <Skeleton width='65%' />
             <Skeleton width='40%' />
         </Card>

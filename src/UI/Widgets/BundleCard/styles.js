@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
     art: { position: 'absolute', width: '100%', height: '100%' },
     placeholder: { position: 'absolute', top: 32, right: spacing.xxl },
     content: {
-        minHeight: 146,
+        minHeight: 138,
         maxWidth: '66%',
         padding: 14,
         gap: spacing.md,

@@ -10,8 +10,8 @@ import { Price } from '../Price';
 import { WishlistButton } from '../WishlistButton';
 import { styles } from './styles';
 
-const IMAGE_HEIGHT = 72;
-const COMPACT_IMAGE_HEIGHT = 56;
+const IMAGE_HEIGHT = 68;
+const COMPACT_IMAGE_HEIGHT = 50;
 
 /**
  * @param {object} props

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
     card: { flexGrow: 1, paddingBottom: spacing.cardGap, gap: spacing.xs },
     compactCard: { padding: spacing.cardGap },
     art: { paddingTop: spacing.xxs },
-    artUnderBadge: { paddingTop: spacing.xxl },
+    artUnderBadge: { paddingTop: 21 },
     texts: { flexGrow: 1, justifyContent: 'space-between' },
     details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
     badge: { position: 'absolute', top: spacing.cardGap, right: spacing.cardGap },
