@@ -3,7 +3,7 @@ from offangle.core.context import AppContext
 from offangle.users.models import User
 
 # The test logins get a full season. The other players need only enough matches to fill a profile.
-MATCH_COUNTS = {"offpeak": 120, "Vantablink": 60}
+MATCH_COUNTS = {"offpeak": 120, "Vantablink": 90}
 PROFILE_MATCH_COUNT = 8
 SECOND_ACCOUNT_TIER = 16
 

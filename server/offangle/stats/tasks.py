@@ -51,7 +51,10 @@ async def execute_run(context: AppContext, account: GameAccount, run: SyncRun) -
     except RateLimitedError as error:
         await postpone_run(context, run, error.retry_after_seconds)
         return
-    except (AccountExpiredError, ProviderError) as error:
+    except AccountExpiredError:
+        # The account's token status reports this, so the run itself has not failed.
+        logger.info("game_account_expired", account_id=str(account.id))
+    except ProviderError as error:
         logger.warning("sync_failed", account_id=str(account.id), error=repr(error))
         has_failed = True
     async with context.create_session.begin() as session:

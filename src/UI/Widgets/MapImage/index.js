@@ -3,6 +3,7 @@ import { Image, View } from 'react-native';
 
 import { useApi } from 'Api/ApiContext';
 import { BANNER_PRESETS } from 'Constants/profile';
+import { resolveImageUrl } from 'Utils/store';
 import { ProfileBanner } from '../ProfileBanner';
 import { styles } from './styles';
 
@@ -29,7 +30,7 @@ export function MapImage({ name, imageUrl, style }) {
             {imageUrl && imageUrl !== failedUrl ? (
                 <Image
                     accessibilityIgnoresInvertColors
-                    source={{ uri: imageUrl.startsWith('/') ? baseUrl + imageUrl : imageUrl }}
+                    source={{ uri: resolveImageUrl(imageUrl, baseUrl) }}
                     style={styles.image}
                     onError={() => setFailedUrl(imageUrl)}
                 />

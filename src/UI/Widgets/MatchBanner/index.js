@@ -13,14 +13,16 @@ const SCORE_SEPARATOR = ' : ';
 
 function createScrim(color) {
     const stops = [
-        { color, opacity: 0.1, offset: 0.25 },
-        { color, opacity: 0.8, offset: 0.66 },
+        { color, opacity: 0, offset: 0.36 },
+        { color, opacity: 0.78, offset: 0.68 },
         { color, opacity: 1, offset: 1 }
     ];
     return { angle: 180, stops };
 }
 
 const SCREEN_SCRIM = createScrim(colors.background);
+// Blends the scrim's lower edge into the screen's glow.
+const SCREEN_BLEND = { angle: 180, stops: [{ color: colors.background }, { color: colors.background, opacity: 0 }] };
 const CARD_SCRIM = createScrim(colors.sheetBackground);
 
 function Score({ match, variant }) {
@@ -65,6 +67,7 @@ export function MatchBanner({ match, isCompact = false, style }) {
         <View style={style}>
             <MapImage name={match.map_name} imageUrl={match.map_image_url} style={styles.image} />
             <Gradient gradient={isCompact ? CARD_SCRIM : SCREEN_SCRIM} />
+{isCompact ? null : <Gradient gradient={SCREEN_BLEND} style={styles.blend} />}
             <View style={[styles.content, isCompact && styles.compactContent]}>
                 <View style={styles.titles}>
                     <Text

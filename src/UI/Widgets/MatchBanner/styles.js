@@ -4,6 +4,7 @@ import { spacing } from 'Assets/theme';
 
 export const styles = StyleSheet.create({
     image: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    blend: { top: '100%', bottom: -48 },
     content: {
         flexDirection: 'row',
         alignItems: 'flex-end',

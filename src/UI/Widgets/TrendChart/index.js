@@ -1,10 +1,10 @@
 import { useId, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 // The package's root also loads react-native-linear-gradient, which only its bar charts use.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { LinearGradient, Stop } from 'react-native-svg';
 
-import { colors, gradients, MAX_FONT_SCALE } from 'Assets/theme';
+import { colors, gradients } from 'Assets/theme';
 import { Card, FadeIn, Text } from 'UI/Primitives';
 import { computeAxis, SECTION_COUNT } from './axis';
 import { PLOT_HEIGHT, styles } from './styles';
@@ -14,9 +14,11 @@ const EDGE_SPACING = 8;
 // The value of gifted-charts' `CurveType.QUADRATIC`, which never overshoots a point.
 const QUADRATIC_CURVE = 1;
 
-function Plot({ values, axis, width }) {
+function Plot({ values, axisUnit, formatTick, tickWidth, totalWidth }) {
     const gradientId = useId();
     const { stops } = gradients.progress;
+    const axis = computeAxis(values, axisUnit);
+    const width = totalWidth - tickWidth;
 
     // User space, because a flat line's bounding box has no height and would get no gradient.
     const renderLineGradient = () => (
@@ -51,8 +53,10 @@ function Plot({ values, axis, width }) {
             endOpacity={0}
             dataPointsColor={colors.cyan}
             dataPointsRadius={5}
-            hideYAxisText
-            yAxisLabelWidth={0}
+            yAxisLabelTexts={axis.ticks.map((tick) => formatTick(tick))}
+            yAxisLabelWidth={tickWidth}
+            yAxisLabelContainerStyle={styles.tickContainer}
+            yAxisTextStyle={styles.tick}
             yAxisThickness={0}
             xAxisLabelsHeight={0}
             xAxisType='dashed'
@@ -72,10 +76,11 @@ function Plot({ values, axis, width }) {
  * @param {number[]} props.values
  * @param {number} props.axisUnit Ticks are multiples of it.
  * @param {(tick: number) => string} props.formatTick
+ * @param {number} props.tickWidth Points that the widest tick label needs at the default text size.
  */
-export function TrendChart({ title, caption, label, values, axisUnit, formatTick }) {
+export function TrendChart({ title, caption, label, tickWidth, ...plotProps }) {
     const [width, setWidth] = useState(0);
-    const axis = computeAxis(values, axisUnit);
+    const { fontScale } = useWindowDimensions();
 
     return (
         <Card accessible role='img' aria-label={label}>
@@ -85,27 +90,8 @@ export function TrendChart({ title, caption, label, values, axisUnit, formatTick
                     {caption}
                 </Text>
             </View>
-            <View style={styles.chart}>
-                <View style={styles.ticks}>
-                    {axis.ticks.map((tick) => (
-                        <Text
-                            key={tick}
-                            variant='caption'
-                            color='textMuted'
-                            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-                        >
-                            {formatTick(tick)}
-                        </Text>
-                    ))}
-                </View>
-                <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-                    {width > 0 ? (
-                        <FadeIn>
-                            <Plot values={values} axis={axis} width={width} />
-                        </FadeIn>
-                    ) : null}
-                </View>
-            </View>
-        </Card>
+            <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+{width > 0 ? (<FadeIn><Plot {...plotProps} tickWidth={tickWidth * fontScale} totalWidth={width} /></FadeIn>) : null}
+</View></Card>
     );
 }
