@@ -26,7 +26,14 @@ export function buildStats(overrides) {
         rank: { tier: 19, peak_tier: 21, is_current: true },
         figures_queue: 'competitive',
         match_count: 1,
-        figures: buildFigures({ kda: 25, headshot_percent: 27.4, acs: 238, win_percent: 100, adr: 152, kast_percent: 72 }),
+        figures: buildFigures({
+            kda: 25,
+            headshot_percent: 27.4,
+            acs: 238,
+            win_percent: 100,
+            adr: 152,
+            kast_percent: 72
+        }),
         previous_act_id: 'act-2',
         changes: buildFigures(),
         acs_trend: [],

@@ -37,7 +37,9 @@ function ResultBadge({ match }) {
  * @param {() => void} props.onPress
  */
 export function MatchRow({ match, onPress }) {
+    const { t } = useTranslation();
     const { width, fontScale } = useWindowDimensions();
+    const queue = formatQueue(match.queue);
 
     return (
         <Card
@@ -57,19 +59,18 @@ export function MatchRow({ match, onPress }) {
                     </Text>
                     {match.kills === null ? null : <Text variant='strong'>{formatKillLine(match)}</Text>}
                 </View>
-                <View style={styles.spacedRow}>
+                <View style={styles.matchDetails}>
                     <View style={styles.inlineRow}>
                         <AgentGlyph agent={match.agent_name} agentRole={match.agent_role} />
                         <RelativeTime
                             date={match.started_at}
                             formatLabel={(age) => `${formatAgent(match.agent_name)} · ${age}`}
                             color='textSecondary'
-                            numberOfLines={1}
                             style={styles.flexibleText}
                         />
                     </View>
-                    <Text variant='caption' color='textMuted' numberOfLines={1} align='right' style={styles.queue}>
-                        {formatQueue(match.queue)}
+                    <Text variant='caption' color='textMuted'>
+                        {match.is_surrendered ? `${queue} · ${t('matches.surrendered')}` : queue}
                     </Text>
                 </View>
             </View>

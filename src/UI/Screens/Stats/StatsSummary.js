@@ -29,7 +29,7 @@ function AcsTrend({ points }) {
             label={t('stats.trend.label', { count: values.length, values: values.join(', ') })}
             values={values}
             axisUnit={ACS_AXIS_UNIT}
-            formatTick={formatNumber} tickWidth={30}
+            formatTick={formatNumber}
         />
     );
 }

@@ -27,7 +27,7 @@ export const styles = StyleSheet.create({
     match: { flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap },
     mapImage: { width: 64, height: 44, borderRadius: radii.tag },
     matchTexts: { flex: 1, paddingLeft: spacing.xxs },
-    queue: { flexGrow: 1, flexBasis: 0 },
+    matchDetails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
     badge: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -41,7 +41,7 @@ export function RankHistory({ points, acts }) {
                     })}
                     values={tiers}
                     axisUnit={1}
-                    formatTick={formatTierTick} tickWidth={74}
+                    formatTick={formatTierTick}
                 />
             ) : null}
             {rankedActs.map((act) => (

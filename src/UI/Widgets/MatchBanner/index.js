@@ -67,7 +67,7 @@ export function MatchBanner({ match, isCompact = false, style }) {
         <View style={style}>
             <MapImage name={match.map_name} imageUrl={match.map_image_url} style={styles.image} />
             <Gradient gradient={isCompact ? CARD_SCRIM : SCREEN_SCRIM} />
-{isCompact ? null : <Gradient gradient={SCREEN_BLEND} style={styles.blend} />}
+            {isCompact ? null : <Gradient gradient={SCREEN_BLEND} style={styles.blend} />}
             <View style={[styles.content, isCompact && styles.compactContent]}>
                 <View style={styles.titles}>
                     <Text

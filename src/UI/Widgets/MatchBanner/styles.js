@@ -9,10 +9,11 @@ export const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'flex-end',
         gap: spacing.lg,
+        minHeight: 74,
         paddingHorizontal: spacing.gutter,
         paddingBottom: spacing.md
     },
-    compactContent: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.xs },
+    compactContent: { minHeight: 0, paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.xs },
     titles: { flex: 1 },
     result: { alignItems: 'flex-end' }
 });

@@ -1,24 +1,22 @@
 import { useId, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 // The package's root also loads react-native-linear-gradient, which only its bar charts use.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { LinearGradient, Stop } from 'react-native-svg';
 
-import { colors, gradients } from 'Assets/theme';
+import { colors, gradients, MAX_FONT_SCALE } from 'Assets/theme';
 import { Card, FadeIn, Text } from 'UI/Primitives';
 import { computeAxis, SECTION_COUNT } from './axis';
-import { PLOT_HEIGHT, styles } from './styles';
+import { PLOT_HEIGHT, PLOT_MARGIN, styles } from './styles';
 
 // Points between the line's ends and the plot's edges, which keep the last marker whole.
 const EDGE_SPACING = 8;
 // The value of gifted-charts' `CurveType.QUADRATIC`, which never overshoots a point.
 const QUADRATIC_CURVE = 1;
 
-function Plot({ values, axisUnit, formatTick, tickWidth, totalWidth }) {
+function Plot({ values, axis, width }) {
     const gradientId = useId();
     const { stops } = gradients.progress;
-    const axis = computeAxis(values, axisUnit);
-    const width = totalWidth - tickWidth;
 
     // User space, because a flat line's bounding box has no height and would get no gradient.
     const renderLineGradient = () => (
@@ -38,7 +36,8 @@ function Plot({ values, axisUnit, formatTick, tickWidth, totalWidth }) {
             noOfSections={SECTION_COUNT}
             spacing={(width - 2 * EDGE_SPACING) / (values.length - 1)}
             initialSpacing={EDGE_SPACING}
-            endSpacing={0}
+            endSpacing={EDGE_SPACING}
+            yAxisExtraHeight={PLOT_MARGIN}
             disableScroll
             curved
             curveType={QUADRATIC_CURVE}
@@ -53,10 +52,8 @@ function Plot({ values, axisUnit, formatTick, tickWidth, totalWidth }) {
             endOpacity={0}
             dataPointsColor={colors.cyan}
             dataPointsRadius={5}
-            yAxisLabelTexts={axis.ticks.map((tick) => formatTick(tick))}
-            yAxisLabelWidth={tickWidth}
-            yAxisLabelContainerStyle={styles.tickContainer}
-            yAxisTextStyle={styles.tick}
+            hideYAxisText
+            yAxisLabelWidth={0}
             yAxisThickness={0}
             xAxisLabelsHeight={0}
             xAxisType='dashed'
@@ -76,11 +73,10 @@ function Plot({ values, axisUnit, formatTick, tickWidth, totalWidth }) {
  * @param {number[]} props.values
  * @param {number} props.axisUnit Ticks are multiples of it.
  * @param {(tick: number) => string} props.formatTick
- * @param {number} props.tickWidth Points that the widest tick label needs at the default text size.
  */
-export function TrendChart({ title, caption, label, tickWidth, ...plotProps }) {
+export function TrendChart({ title, caption, label, values, axisUnit, formatTick }) {
     const [width, setWidth] = useState(0);
-    const { fontScale } = useWindowDimensions();
+    const axis = computeAxis(values, axisUnit);
 
     return (
         <Card accessible role='img' aria-label={label}>
@@ -90,8 +86,27 @@ export function TrendChart({ title, caption, label, tickWidth, ...plotProps }) {
                     {caption}
                 </Text>
             </View>
-            <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-{width > 0 ? (<FadeIn><Plot {...plotProps} tickWidth={tickWidth * fontScale} totalWidth={width} /></FadeIn>) : null}
-</View></Card>
+            <View style={styles.chart}>
+                <View style={styles.ticks}>
+                    {axis.ticks.map((tick) => (
+                        <Text
+                            key={tick}
+                            variant='caption'
+                            color='textMuted'
+                            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                        >
+                            {formatTick(tick)}
+                        </Text>
+                    ))}
+                </View>
+                <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+                    {width > 0 ? (
+                        <FadeIn>
+                            <Plot values={values} axis={axis} width={width} />
+                        </FadeIn>
+                    ) : null}
+                </View>
+            </View>
+        </Card>
     );
 }

@@ -94,12 +94,13 @@ function PlayerLine({ row, hasAcs, hasTile }) {
 export function TeamTable({ title, color, rows, hasAcs }) {
     const { t } = useTranslation();
     const { width, fontScale } = useWindowDimensions();
+    const isWide = width / fontScale >= MIN_WIDTH_FOR_TILE;
     const headingProps = { variant: 'caption', color: 'textSecondary', 'aria-hidden': true };
 
     return (
         <Card padding={0}>
             <View style={[styles.columns, styles.header]}>
-                <View style={[styles.marker, { backgroundColor: resolveColor(color) }]} />
+                {isWide ? <View style={[styles.marker, { backgroundColor: resolveColor(color) }]} /> : null}
                 <Text role='heading' variant='label' color={color} style={styles.names}>
                     {title}
                 </Text>
@@ -116,7 +117,7 @@ export function TeamTable({ title, color, rows, hasAcs }) {
                 </Cell>
             </View>
             {rows.map((row, index) => (
-                <PlayerLine key={index} row={row} hasAcs={hasAcs} hasTile={width / fontScale >= MIN_WIDTH_FOR_TILE} />
+                <PlayerLine key={index} row={row} hasAcs={hasAcs} hasTile={isWide} />
             ))}
         </Card>
     );

@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     names: { flex: 1 },
     nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flexShrink: 1 },
-    acs: { width: 38 },
-    killLine: { width: 80 },
+    acs: { width: 32 },
+    killLine: { width: 78 },
     headshots: { width: 36 }
 });

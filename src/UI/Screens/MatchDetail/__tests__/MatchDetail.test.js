@@ -26,7 +26,13 @@ function buildRounds(results, half = 'first') {
     }));
 }
 
-const buildDuel = (name, kills, deaths) => ({ game_name: name, agent_name: 'Sage', agent_role: 'sentinel', kills, deaths });
+const buildDuel = (name, kills, deaths) => ({
+    game_name: name,
+    agent_name: 'Sage',
+    agent_role: 'sentinel',
+    kills,
+    deaths
+});
 
 it('shows the agent in place of a blank name', async () => {
     await renderMatch(buildMatchDetail({ scoreboard: [buildScoreboardRow({ game_name: '', is_self: false })] }));

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from 'Test/builders';
 import { renderScreen, setOnline } from 'Test/renderScreen';
 import { buildFigures, buildMatchCard, buildStats, buildSync } from 'Test/statsBuilders';
-import { buildAccount, buildAccountList } from 'Test/storeBuilders';
+import { buildGameAccount, buildGameAccountList } from 'Test/storeBuilders';
 import { StatsScreen } from '..';
 
 const STATS_ROUTE = 'GET /game-accounts/{account_id}/stats';
@@ -21,7 +21,9 @@ function renderStats({ account, sync, routes } = {}) {
     const syncedAt = new Date(Date.now() - TWO_HOURS_MS).toISOString();
     return renderScreen(StatsScreen, {
         routes: {
-            'GET /game-accounts': buildAccountList([buildAccount({ id: 'account-1', last_synced_at: syncedAt, ...account })]),
+            'GET /game-accounts': buildGameAccountList([
+                buildGameAccount({ id: 'account-1', last_synced_at: syncedAt, ...account })
+            ]),
             [STATS_ROUTE]: buildStats(),
             [MATCHES_ROUTE]: MATCH_PAGE,
             [SYNC_ROUTE]: buildSync(sync),
@@ -32,7 +34,7 @@ function renderStats({ account, sync, routes } = {}) {
 }
 
 it('prompts to link an account when none is linked', async () => {
-    await renderStats({ routes: { 'GET /game-accounts': buildAccountList([]) } });
+    await renderStats({ routes: { 'GET /game-accounts': buildGameAccountList([]) } });
 
     expect(await screen.findByRole('button', { name: 'Link game account' })).toBeOnTheScreen();
 });
@@ -50,7 +52,9 @@ it('shows the final rank and figures of a past act', async () => {
         rank: { tier: 16, peak_tier: 17, is_current: false },
         figures: buildFigures({ kda: 1.62 })
     });
-    await renderStats({ routes: { [STATS_ROUTE]: ({ query }) => (query.act_id === 'act-2' ? pastStats : buildStats()) } });
+    await renderStats({
+        routes: { [STATS_ROUTE]: ({ query }) => (query.act_id === 'act-2' ? pastStats : buildStats()) }
+    });
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Act 2' }));
 
@@ -87,7 +91,11 @@ it('shows the progress of the first sync, and then its matches', async () => {
     });
     await screen.findByText('0 of 60');
 
-    Object.assign(server.routes, { [STATS_ROUTE]: buildStats(), [MATCHES_ROUTE]: MATCH_PAGE, [SYNC_ROUTE]: buildSync() });
+    Object.assign(server.routes, {
+        [STATS_ROUTE]: buildStats(),
+        [MATCHES_ROUTE]: MATCH_PAGE,
+        [SYNC_ROUTE]: buildSync()
+    });
 
     expect(await screen.findByText('Ascent', {}, { timeout: 10000 })).toBeOnTheScreen();
     expect(screen.queryByText('0 of 60')).toBeNull();
