@@ -3,7 +3,7 @@ import { Image, View } from 'react-native';
 
 import { useApi } from 'Api/ApiContext';
 import { BANNER_PRESETS } from 'Constants/profile';
-import { resolveImageUrl } from 'Utils/store';
+import { resolveImageUrl } from 'Utils/urls';
 import { ProfileBanner } from '../ProfileBanner';
 import { styles } from './styles';
 
