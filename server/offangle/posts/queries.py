@@ -64,9 +64,12 @@ POST_ROWS = select_json(
     match=Post.match,
     like_count=Post.like_count,
     comment_count=Post.comment_count,
-    # With EXISTS instead of the join, PostgreSQL loads all of the viewer's likes.
-    is_liked=Like.user_id.is_not(None),
-).outerjoin(Like, (Like.post_id == Post.id) & (Like.user_id == VIEWER_ID))
+    # A scalar subquery probes the primary key per post. With EXISTS or a join, PostgreSQL loads all the viewer's likes.
+    is_liked=select(Like.user_id)
+    .where(Like.post_id == Post.id, Like.user_id == VIEWER_ID)
+    .scalar_subquery()
+    .is_not(None),
+)
 COMMENT_ROWS = select_json(Comment, post_id=Comment.post_id)
 
 POST_QUERY = POST_ROWS.where(Post.id == bindparam("post_id"), is_visible_to(Post, VIEWER_ID))
