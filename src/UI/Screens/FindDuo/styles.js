@@ -16,6 +16,6 @@ export const styles = StyleSheet.create({
     boostedIdentity: { flex: 1, gap: spacing.xxs },
     boostedTags: { flex: 1 },
     boostedBadge: { alignSelf: 'center' },
-    filterSection: { gap: spacing.xs },
+    filterSection: { gap: spacing.sm },
     flushRow: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 }
 });

@@ -48,6 +48,7 @@ export function NotificationsScreen({ navigation }) {
                 {...listProps}
                 gap={spacing.rowGap}
                 extraData={newIds}
+                contentContainerStyle={styles.list}
                 renderItem={({ item }) => (
                     <NotificationRow notification={item} isNew={newIds.has(item.id)} onOpen={openLink} />
                 )}

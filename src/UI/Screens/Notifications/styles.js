@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from 'Assets/theme';
 
 export const styles = StyleSheet.create({
+    list: { paddingTop: spacing.xs },
     skeleton: { gap: spacing.rowGap },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     typeBadge: {
