@@ -6,6 +6,7 @@ import controlsStrings from './controls.json';
 import conversationStrings from './conversation.json';
 import countryFieldStrings from './countryField.json';
 import createProfileStrings from './createProfile.json';
+import createRoomStrings from './createRoom.json';
 import deviceStrings from './device.json';
 import duoListingRowStrings from './duoListingRow.json';
 import editProfileStrings from './editProfile.json';
@@ -31,6 +32,8 @@ import profileStrings from './profile.json';
 import profileFormStrings from './profileForm.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
+import roomStrings from './room.json';
+import roomsStrings from './rooms.json';
 import signInStrings from './signIn.json';
 import statTileStrings from './statTile.json';
 import statsStrings from './stats.json';
@@ -50,6 +53,7 @@ export default {
     conversation: conversationStrings,
     countryField: countryFieldStrings,
     createProfile: createProfileStrings,
+    createRoom: createRoomStrings,
     device: deviceStrings,
     duoListingRow: duoListingRowStrings,
     editProfile: editProfileStrings,
@@ -75,6 +79,8 @@ export default {
     profileForm: profileFormStrings,
     rankRangeSlider: rankRangeSliderStrings,
     rankSummaryCard: rankSummaryCardStrings,
+    room: roomStrings,
+    rooms: roomsStrings,
     signIn: signInStrings,
     statTile: statTileStrings,
     stats: statsStrings,
