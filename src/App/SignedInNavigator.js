@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { SocketProvider } from 'Api/SocketContext';
 import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
+import { useRoomEvents } from 'Queries/roomEvents';
 import { NotificationListener } from 'UI/Overlays';
 
 import { HomeTabs } from './HomeTabs';
@@ -43,6 +44,7 @@ function UserNavigator({ hasProfile }) {
 
 function MainNavigator({ initialState }) {
     useChatEvents();
+    useRoomEvents();
 
     return (
         <NavigationRoot linking={LINKING} initialState={initialState}>
