@@ -10,6 +10,8 @@ export const SERVER_ENVIRONMENT = {
     DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql://localhost/offangle_e2e',
     REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://localhost:6379/2',
     MEDIA_STORAGE_URL: '../build/e2e_media',
+    // Nothing listens there, so these tests run without audio even while the development relay is up.
+    JANUS_URL: `ws://127.0.0.1:${BASE_PORT + 3}`,
     API_PORT: String(API_PORT),
     PREVIEW_PORT: String(PREVIEW_PORT),
     SMTP_PORT: String(BASE_PORT + 2)

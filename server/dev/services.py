@@ -4,6 +4,7 @@ from dev.settings import DevelopmentEnvironment
 from offangle.core.clock import SystemClock
 from offangle.core.context import Services, create_redis
 from offangle.core.jobs import CeleryJobQueue
+from offangle.voice.janus import JanusRelay
 
 
 def create_fake_services(environment: DevelopmentEnvironment) -> Services:
@@ -12,4 +13,5 @@ def create_fake_services(environment: DevelopmentEnvironment) -> Services:
         job_queue=CeleryJobQueue(environment.redis_url),
         game_provider=FakeGameProvider(redis, SystemClock(), environment.api_url, environment.recordings_directory),
         push_sender=FakePushSender(redis),
+        voice_relay=JanusRelay(environment.janus_url, environment.janus_api_secret),
     )

@@ -13,6 +13,8 @@ class DevelopmentEnvironment(EnvironmentSettings):
     api_port: int = 8000
     smtp_port: int = 8025
     preview_port: int = 5173
+    janus_url: str = "ws://127.0.0.1:8188"
+    janus_api_secret: str = "development-only-janus-secret"
     media_storage_url: str = "data/media"
     recordings_directory: Path | None = None
 

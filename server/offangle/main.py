@@ -8,6 +8,7 @@ from offangle.core.logs import configure_logging
 from offangle.core.settings import Settings
 from offangle.provider.http.provider import HttpGameProvider
 from offangle.provider.http.settings import load_provider_settings
+from offangle.voice.janus import load_voice_relay
 from offangle.worker import create_worker
 
 settings = Settings()
@@ -15,7 +16,7 @@ provider_settings = load_provider_settings()
 
 
 def create_services() -> Services:
-    services = Services(job_queue=CeleryJobQueue(settings.redis_url))
+    services = Services(job_queue=CeleryJobQueue(settings.redis_url), voice_relay=load_voice_relay())
     if provider_settings:
         services.game_provider = HttpGameProvider(provider_settings, create_redis(settings.redis_url), SystemClock())
     return services

@@ -14,9 +14,19 @@ from offangle.media.tasks import JOBS as MEDIA_JOBS
 from offangle.notifications.tasks import JOBS as NOTIFICATIONS_JOBS
 from offangle.rooms.tasks import JOBS as ROOMS_JOBS
 from offangle.stats.tasks import JOBS as STATS_JOBS
+from offangle.voice.tasks import JOBS as VOICE_JOBS
 from offangle.wishlist.tasks import JOBS as WISHLIST_JOBS
 
-JOBS = [*AUTH_JOBS, *BILLING_JOBS, *MEDIA_JOBS, *NOTIFICATIONS_JOBS, *ROOMS_JOBS, *STATS_JOBS, *WISHLIST_JOBS]
+JOBS = [
+    *AUTH_JOBS,
+    *BILLING_JOBS,
+    *MEDIA_JOBS,
+    *NOTIFICATIONS_JOBS,
+    *ROOMS_JOBS,
+    *STATS_JOBS,
+    *VOICE_JOBS,
+    *WISHLIST_JOBS,
+]
 JOB_TIMEOUT_SECONDS = 15 * 60
 
 
