@@ -29,6 +29,7 @@ def write_video(
         container.metadata.update(metadata or {})
         video = container.add_stream(codec, rate=frame_rate, width=size[0], height=size[1], pix_fmt="yuv420p")
         assert isinstance(video, av.VideoStream)
+        video.cctx.gop_size = frame_rate
         video.metadata.update(metadata or {})
         if rotation_degrees:
             video.set_display_rotation(rotation_degrees)

@@ -6,8 +6,6 @@ from pathlib import Path
 
 from PIL import Image
 
-from offangle.media.files import MediaFile
-
 # The largest texture that every supported phone can draw.
 MAX_OUTPUT_SIDE = 4096
 THUMBNAIL_PIXELS = 1152 * 648
@@ -36,7 +34,3 @@ def fit_size(size: Size, max_pixels: int) -> Size:
 def save_webp(image: Image.Image, path: Path, **options: object) -> None:
     image.info.clear()
     image.save(path, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD, **options)
-
-
-def save_thumbnail(image: Image.Image, output_directory: Path) -> None:
-    save_webp(image.resize(fit_size(image.size, THUMBNAIL_PIXELS)), output_directory / MediaFile.THUMBNAIL)

@@ -10,7 +10,7 @@ from PIL import Image, ImageCms, ImageOps, ImageSequence, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from offangle.core.errors import InvalidInputError
-from offangle.media.conversion import MediaProperties, Size, fit_size, save_thumbnail, save_webp
+from offangle.media.conversion import THUMBNAIL_PIXELS, MediaProperties, Size, fit_size, save_webp
 from offangle.media.files import MediaFile
 
 register_heif_opener()
@@ -112,7 +112,7 @@ def convert_image(source: BinaryIO, output_directory: Path) -> MediaProperties:
         else:
             first_frame, options = render_frame(image, fit_size(image.size, OUTPUT_PIXELS)), {}
     save_webp(first_frame, output_directory / MediaFile.IMAGE, **options)
-    save_thumbnail(first_frame, output_directory)
+    save_webp(first_frame.resize(fit_size(first_frame.size, THUMBNAIL_PIXELS)), output_directory / MediaFile.THUMBNAIL)
     return MediaProperties(*first_frame.size, is_animated=frame_count > 1)
 
 

@@ -25,6 +25,8 @@ READ_TIMEOUT = timedelta(seconds=20)
 REQUEST_TIMEOUT = timedelta(minutes=15)
 RETRY_TIMEOUT = timedelta(seconds=10)
 MAX_RETRIES = 2
+# A file is written one part at a time, to bound memory. S3 accepts no part under 5 MB.
+PART_BYTES = {LocalStore: 512 * 1024, S3Store: 5 * 1024 * 1024}
 # A storage error quotes the object's path, whose user id and media key must stay out of the log.
 ID_PATTERN = re.compile(r"[0-9a-f-]{32,}")
 
@@ -64,8 +66,9 @@ async def put_files(context: AppContext, media: Media, source_directory: Path) -
         for file in list_files(media.kind):
             if (source_directory / file).exists():
                 path = build_storage_path(media.owner_id, media.key, file)
-                # Each concurrent part would hold 5 MB of memory.
-                await storage.put_async(path, source_directory / file, max_concurrency=1)
+                await storage.put_async(
+                    path, source_directory / file, chunk_size=PART_BYTES[type(storage)], max_concurrency=1
+                )
 
 
 async def delete_paths(storage: Storage, paths: list[str]) -> None:

@@ -9,7 +9,7 @@ from av.container import InputContainer
 from av.stream import Stream
 
 from offangle.core.errors import InvalidInputError
-from offangle.media.conversion import THUMBNAIL_PIXELS, MediaProperties, fit_size, save_thumbnail
+from offangle.media.conversion import THUMBNAIL_PIXELS, MediaProperties, fit_size, save_webp
 from offangle.media.files import MediaFile
 
 MAX_DURATION_SECONDS = 60
@@ -90,20 +90,26 @@ def measure_duration_seconds(container: InputContainer) -> float:
     return duration_seconds
 
 
-def save_poster(container: InputContainer, output_directory: Path) -> tuple[int, int]:
-    """Save a keyframe as the thumbnail, and return the size at which the video is displayed."""
+def decode_keyframe(container: InputContainer) -> av.VideoFrame:
     stream = container.streams.video[0]
     stream.cctx.thread_count = 1
     # Clips often fade in from black.
     container.seek((container.duration or 0) // 3)
-    frame = next(container.decode(stream), None)
-    if frame is None:
-        raise InvalidInputError("video_damaged", "the video has no decodable frame")
-    width, height = max(1, round(frame.width * float(stream.sample_aspect_ratio or 1))), frame.height
-    poster_width, poster_height = fit_size((width, height), THUMBNAIL_PIXELS)
-    poster = frame.to_image(width=poster_width, height=poster_height)
-    save_thumbnail(poster.rotate(frame.rotation, expand=True), output_directory)
-    return (height, width) if frame.rotation % 180 else (width, height)
+    # The copy drops the discard flag of a trimmed clip's keyframe. Flushing at once buffers no further frames.
+    packet = av.Packet(bytes(next(container.demux(stream))))
+    return [*stream.decode(packet), *stream.decode(None)][0]
+
+
+def inspect_video(path: Path) -> tuple[MediaProperties, av.VideoFrame, int]:
+    """Return the properties as displayed, a poster frame at thumbnail size, and its rotation in degrees."""
+    with av.open(path, "r", format="mp4", options=DECODER_OPTIONS) as container:
+        duration_seconds = measure_duration_seconds(container)
+        frame = decode_keyframe(container)
+        pixel_aspect_ratio = float(container.streams.video[0].sample_aspect_ratio or 1)
+    size = max(1, round(frame.width * pixel_aspect_ratio)), frame.height
+    width, height = size[::-1] if frame.rotation % 180 else size
+    poster = frame.reformat(*fit_size(size, THUMBNAIL_PIXELS), "rgb24", threads=1)
+    return MediaProperties(width, height, duration_seconds), poster, frame.rotation
 
 
 def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
@@ -112,8 +118,8 @@ def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
     try:
         remux_video(source, output_path)
         # The copy is measured, because its header was computed from the packets and the upload's can be wrong.
-        with av.open(output_path, "r", format="mp4", options=DECODER_OPTIONS) as container:
-            duration_seconds = measure_duration_seconds(container)
-            return MediaProperties(*save_poster(container, output_directory), duration_seconds)
-    except (av.FFmpegError, IndexError, ValueError) as error:
+        properties, poster, rotation_degrees = inspect_video(output_path)
+    except (av.FFmpegError, IndexError, StopIteration, ValueError) as error:
         raise InvalidInputError("video_damaged", "the video is truncated or corrupt") from error
+    save_webp(poster.to_image().rotate(rotation_degrees, expand=True), output_directory / MediaFile.THUMBNAIL)
+    return properties
