@@ -84,6 +84,7 @@ test('media viewer', async ({ createPlayer, openApp }) => {
         await Promise.all([250, 160, 320].map((hue) => createImageFile(page, { hue })))
     );
     await publishPost(page);
+    await expect(page.getByText('Posted to the feed')).toBeHidden();
     await saveScreenshot(page, 'feed_media');
 
     await page.getByRole('button', { name: 'Photo 2 of 3' }).click();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOnline } from 'Queries/connectivity';
 import { useCurrentUser } from 'Queries/currentUser';
 import { useStoredValue } from 'Queries/storedValues';
 import { Button, CharacterCounter, FormScrollView, Screen, ScreenHeader, StatusBanner } from 'UI/Components';
@@ -35,7 +36,8 @@ function Composer({ onClose, ...options }) {
     const user = useCurrentUser();
     const { form, draft, isRestored, setAttachments, deleteDraft, canPublish } = useComposer(options);
     const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
-    const refusal = user.is_banned ? getErrorMessage({ code: 'banned' }) : form.status;
+    const isOnline = useIsOnline();
+    const refusal = user.is_banned ? getErrorMessage({ code: 'banned' }) : isOnline && form.status;
 
     function discardDraft() {
         deleteDraft();

@@ -25,7 +25,8 @@ export function useGalleryGestures({ images, initialIndex, stage, onDismiss }) {
     const [index, setIndex] = useState(initialIndex);
     // In pages, so that it stays right when the stage is resized.
     const position = useSharedValue(initialIndex);
-    const dragMode = useSharedValue('page');
+    // 'move', 'page' or 'dismiss'. Null until a drag has a direction.
+    const dragMode = useSharedValue(null);
     const scale = useSharedValue(1);
     const x = useSharedValue(0);
     const y = useSharedValue(0);
@@ -67,14 +68,16 @@ export function useGalleryGestures({ images, initialIndex, stage, onDismiss }) {
 
     const panGesture = usePanGesture({
         averageTouches: true,
-        onActivate: ({ velocityX, velocityY, numberOfPointers }) => {
-            const unzoomedMode = Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page';
-            dragMode.set(scale.get() > 1 || numberOfPointers > 1 ? 'move' : unzoomedMode);
+        onActivate: () => {
+            dragMode.set(scale.get() > 1 ? 'move' : null);
         },
         onUpdate: ({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
             if (numberOfPointers > 1 && dragMode.get() !== 'move') {
                 dragMode.set('move');
                 position.set(withTiming(index, TIMING));
+            }
+            if (dragMode.get() === null && translationX !== translationY) {
+                dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'dismiss' : 'page');
             }
             if (dragMode.get() === 'move') {
                 const limits = getPanLimits(image, stage, scale.get());
