@@ -18,7 +18,8 @@ test('store without an account', async ({ createPlayer, openApp }) => {
 });
 
 test('store, bundle, wishlist and history', async ({ api, createPlayer, openApp }) => {
-    await api.post('/dev/seed');
+    test.slow();
+    await api.post('/dev/seed', { timeout: 120000 });
     const page = await openApp(await createPlayer({ handle: 'offpeak' }));
     await saveWhenVisible(page, 'Small Orbit', 'store');
 

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { RefreshIcon } from '@solar-icons/react-native/outline/refresh';
 import { ShareIcon } from '@solar-icons/react-native/outline/share';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton, SectionTitle } from 'UI/Components';
 import { Text } from 'UI/Primitives';
 import { BundleCard, OfferGrid, TimeLeft } from 'UI/Widgets';
 import { isSectionActive } from 'Utils/store';
 import { styles } from './styles';
+
+// Below this width, at the default text size, the labelled button does not fit beside the countdown.
+const MIN_WIDTH_FOR_SHARE_LABEL = 350;
 
 /**
  * The daily offers, the bundles and the accessories.
@@ -42,15 +45,7 @@ export function DailyOffers({ storefront: { daily, bundles, accessories }, refre
                         disabled={refresh.isDisabled}
                         onPress={refresh.refreshStore}
                     />
-                    <Button
-                        variant='outline'
-                        isCompact
-                        icon={ShareIcon}
-                        label={t('store.share.toFeed')}
-                        isLoading={isSharing}
-                        disabled={daily.offers.length === 0}
-                        onPress={onShare}
-                    />
+                    <ShareButton isLoading={isSharing} disabled={daily.offers.length === 0} onPress={onShare} />
                 </View>
             </View>
             {daily.offers.length > 0 ? (
@@ -79,5 +74,17 @@ export function DailyOffers({ storefront: { daily, bundles, accessories }, refre
                 </>
             ) : null}
         </>
+    );
+}
+
+function ShareButton(buttonProps) {
+    const { t } = useTranslation();
+    const { width, fontScale } = useWindowDimensions();
+    const sharedProps = { icon: ShareIcon, label: t('store.share.toFeed'), ...buttonProps };
+
+    return width / fontScale < MIN_WIDTH_FOR_SHARE_LABEL ? (
+        <IconButton variant='tonal' iconSize={20} {...sharedProps} />
+    ) : (
+        <Button variant='outline' isCompact {...sharedProps} />
     );
 }

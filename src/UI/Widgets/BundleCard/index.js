@@ -15,7 +15,8 @@ const SCRIM_GRADIENT = {
     angle: 90,
     stops: [
         { color: colors.background, opacity: 0.85, offset: 0 },
-        { color: colors.background, opacity: 0, offset: 0.6 }
+        { color: colors.background, opacity: 0.55, offset: 0.38 },
+        { color: colors.background, opacity: 0, offset: 0.62 }
     ]
 };
 
