@@ -42,6 +42,7 @@ import storeStrings from './store.json';
 import storeItemStrings from './storeItem.json';
 import timeStrings from './time.json';
 import verifyCodeStrings from './verifyCode.json';
+import voiceStrings from './voice.json';
 import wishlistStrings from './wishlist.json';
 
 export default {
@@ -89,5 +90,6 @@ export default {
     storeItem: storeItemStrings,
     time: timeStrings,
     verifyCode: verifyCodeStrings,
+    voice: voiceStrings,
     wishlist: wishlistStrings
 };

@@ -1,2 +1,3 @@
+export * from './CallBar';
 export * from './NotificationListener';
 export * from './TabBar';

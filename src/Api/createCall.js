@@ -1,0 +1,192 @@
+import { createAudioConnection } from './createAudioConnection';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 10000;
+// A network that blocks UDP fails every attempt without an error from the server.
+const FAILURES_UNTIL_UNAVAILABLE = 3;
+
+/**
+ * @typedef {object} CallState
+ * @property {'connecting' | 'connected' | 'reconnecting' | 'unavailable' | 'replaced'} status Only `replaced` stops
+ *     the retries: another device of the user has the audio.
+ * @property {boolean} isListenOnly
+ * @property {boolean} isSelfMuted
+ * @property {boolean} isSpeakerOn
+ * @property {string[]} speakerIds
+ */
+
+/** @type {CallState} */
+export const INITIAL_CALL_STATE = {
+    status: 'connecting',
+    isListenOnly: false,
+    isSelfMuted: false,
+    isSpeakerOn: true,
+    speakerIds: []
+};
+
+/**
+ * Starts the audio of a voice room that the user has joined, and keeps it connected until `end`.
+ *
+ * @param {object} options
+ * @param {ReturnType<typeof import('./createSocket').createSocket>} options.socket
+ * @param {import('Services/interfaces').Services} options.services
+ * @param {string} options.roomId
+ * @param {boolean} options.isSelfMuted
+ * @param {{ title: string, body: string }} options.notification
+ * @param {(error: Error) => void} options.onError A device failure that the call continues after.
+ */
+export function createCall({ socket, services: { voice, permissions }, roomId, isSelfMuted, notification, onError }) {
+    const listeners = new Set();
+    let state = { ...INITIAL_CALL_STATE, isSelfMuted };
+    let microphoneStream = null;
+    let connection = null;
+    let isOpeningDevices = false;
+    let hasEnded = false;
+    let failureCount = 0;
+    let retryTimer;
+
+    function updateState(changes) {
+        state = { ...state, ...changes };
+        microphoneStream?.getAudioTracks().forEach((track) => Object.assign(track, { enabled: !state.isSelfMuted }));
+        listeners.forEach((listener) => listener());
+    }
+
+    function disconnect() {
+        clearTimeout(retryTimer);
+        connection?.close();
+        connection = null;
+    }
+
+    function handleConnectionEnd(reason) {
+        disconnect();
+        if (reason === 'replaced') {
+            releaseDevices();
+            updateState({ status: 'replaced', speakerIds: [] });
+            return;
+        }
+        retryTimer = setTimeout(connect, Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+        failureCount += 1;
+        const isUnavailable =
+            socket.isReady() && (reason === 'unavailable' || failureCount >= FAILURES_UNTIL_UNAVAILABLE);
+        updateState({ status: isUnavailable ? 'unavailable' : 'reconnecting', speakerIds: [] });
+    }
+
+    function sendMuteState() {
+        const currentConnection = connection;
+        socket
+            .request({
+                type: 'mute',
+                room_id: roomId,
+                is_self_muted: state.isSelfMuted,
+                is_listen_only: state.isListenOnly
+            })
+            // The relay may now disagree with the button. Reconnecting sends the state again.
+            .catch(() => connection && connection === currentConnection && handleConnectionEnd('lost'));
+    }
+
+    function connect() {
+        disconnect();
+        if (!socket.isReady()) {
+            return;
+        }
+        connection = createAudioConnection({
+            socket,
+            voice,
+            roomId,
+            microphoneStream,
+            onConnect() {
+                failureCount = 0;
+                updateState({ status: 'connected' });
+            },
+            onSpeakersChange: (speakerIds) => updateState({ speakerIds }),
+            onEnd: handleConnectionEnd
+        });
+        sendMuteState();
+    }
+
+    function releaseMicrophone() {
+        microphoneStream?.getTracks().forEach((track) => track.stop());
+        microphoneStream = null;
+    }
+
+    function releaseDevices() {
+        releaseMicrophone();
+        voice.stopAudioSession().catch(onError);
+    }
+
+    async function openMicrophone() {
+        const isGranted = (await permissions.request('microphone')) === 'granted';
+        microphoneStream = isGranted && !hasEnded ? await voice.getMicrophoneStream() : null;
+    }
+
+    async function start() {
+        isOpeningDevices = true;
+        disconnect();
+        updateState({ status: 'connecting', speakerIds: [] });
+        await openMicrophone().catch(onError);
+        if (!hasEnded) {
+            updateState({ isListenOnly: microphoneStream === null });
+            await voice.startAudioSession(notification).catch(onError);
+        }
+        isOpeningDevices = false;
+        if (hasEnded) {
+            releaseMicrophone();
+            return;
+        }
+        voice.setSpeakerOn(state.isSpeakerOn);
+        connect();
+    }
+
+    function isActive() {
+        return !hasEnded && !isOpeningDevices && state.status !== 'replaced';
+    }
+
+    const unsubscribe = socket.subscribe('ready', () => {
+        failureCount = 0;
+        if (isActive()) {
+            connect();
+        }
+    });
+    start();
+
+    return {
+        /** @returns {CallState} */
+        getState: () => state,
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        setSelfMuted(isMuted) {
+            updateState({ isSelfMuted: isMuted });
+            if (isActive()) {
+                sendMuteState();
+            }
+        },
+        setSpeakerOn(isSpeakerOn) {
+            voice.setSpeakerOn(isSpeakerOn);
+            updateState({ isSpeakerOn });
+        },
+        /** Connects without a delay, also when another device has the audio. */
+        reconnect() {
+            if (state.status === 'replaced') {
+                start();
+            } else if (isActive()) {
+                updateState({ status: 'connecting' });
+                connect();
+            }
+        },
+        /** Ends listen-only if the user has allowed the microphone in the meantime. */
+        async checkMicrophone() {
+            const isGranted = state.isListenOnly && (await permissions.check('microphone')) === 'granted';
+            if (isGranted && state.isListenOnly && isActive()) {
+                await start();
+            }
+        },
+        end() {
+            hasEnded = true;
+            unsubscribe();
+            disconnect();
+            releaseDevices();
+        }
+    };
+}
