@@ -13,7 +13,7 @@ import { UserCircleIcon } from '@solar-icons/react-native/outline/user-circle';
 import { UsersGroupRoundedIcon } from '@solar-icons/react-native/outline/users-group-rounded';
 import { useTranslation } from 'react-i18next';
 
-import { TabBar } from 'UI/Overlays';
+import { CallBar, TabBar } from 'UI/Overlays';
 import { Icon } from 'UI/Primitives';
 
 import { getScreen } from './screens';
@@ -42,7 +42,12 @@ const TABS = [
 ];
 
 function renderTabBar(props) {
-    return <TabBar {...props} />;
+    return (
+        <>
+            <CallBar />
+            <TabBar {...props} />
+        </>
+    );
 }
 
 export function HomeTabs() {

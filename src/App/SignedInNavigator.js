@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import { SocketProvider } from 'Api/SocketContext';
+import { CallProvider } from 'Queries/call';
 import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
 import { useRoomEvents } from 'Queries/roomEvents';
 import { NotificationListener } from 'UI/Overlays';
+import { useErrorToast } from 'UI/Widgets';
 
 import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
@@ -25,6 +27,7 @@ export function SignedInNavigator() {
 
 function UserNavigator({ hasProfile }) {
     const [isNewUser] = useState(!hasProfile);
+    const showErrorToast = useErrorToast();
 
     if (!hasProfile) {
         return (
@@ -37,7 +40,9 @@ function UserNavigator({ hasProfile }) {
     }
     return (
         <SocketProvider>
-            <MainNavigator initialState={isNewUser ? ONBOARDING_STATE : undefined} />
+            <CallProvider onError={showErrorToast}>
+                <MainNavigator initialState={isNewUser ? ONBOARDING_STATE : undefined} />
+            </CallProvider>
         </SocketProvider>
     );
 }
