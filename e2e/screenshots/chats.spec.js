@@ -55,6 +55,9 @@ test('seeded chats', async ({ api, createPlayer, openApp }) => {
     await page.getByRole('checkbox', { name: 'mossheal' }).click();
     await page.getByRole('checkbox', { name: 'Tripwyre' }).click();
     await saveScreenshot(page, 'new_group');
+    await pressButton(page, 'Back');
+    await expect(page.getByText('Discard this group?')).toBeVisible();
+    await saveScreenshot(page, 'new_group_discard');
 });
 
 test('empty and failed states', async ({ createPlayer, openApp }) => {

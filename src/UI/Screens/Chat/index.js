@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuDotsIcon } from '@solar-icons/react-native/bold/menu-dots';
 import { t } from 'i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useChat } from 'Queries/chats';
 import { IconButton, Screen, ScreenHeader } from 'UI/Components';
@@ -34,7 +33,6 @@ function renderSubtitle(chat) {
 export function ChatScreen({ route }) {
     const { conversationId } = route.params;
     const navigation = useNavigation();
-    const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
     const { query, chat } = useChat(conversationId);
 
     if (!chat) {
@@ -59,11 +57,11 @@ export function ChatScreen({ route }) {
                 }
             />
             <Divider />
-            {isGroup || chat.is_blocked || isKeyboardVisible ? null : <PlayerCard player={chat.other_members[0]} />}
             <Conversation
                 conversationId={conversationId}
                 hasReadMark
                 hasSenderNames={isGroup}
+                intro={isGroup || chat.is_blocked ? null : <PlayerCard player={chat.other_members[0]} />}
                 emptyMessage={isGroup ? undefined : t('chats.directEmptyMessage')}
                 closedMessage={chat.is_blocked ? t('chats.blocked') : null}
             />

@@ -7,9 +7,7 @@ export const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.lg,
-        marginTop: spacing.lg,
-        marginBottom: spacing.xs,
-        marginHorizontal: spacing.gutter
+        marginBottom: spacing.xs
     },
     details: { flex: 1, gap: spacing.xs },
     rankRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm }

@@ -1,7 +1,6 @@
 import { CloseIcon } from '@solar-icons/react-native/outline/close';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, View } from 'react-native';
 
 import { spacing } from 'Assets/theme';
 import { MAX_GROUP_SIZE } from 'Constants/chats';
@@ -33,6 +32,8 @@ export function MemberSelection({ members, players, onChange, submitLabel, isSub
     const selectedIds = players.map((player) => player.id);
 
     function togglePlayer(player) {
+        // Uncovers the footer. Above the keyboard, it would leave a small phone no room for the results.
+        Keyboard.dismiss();
         if (selectedIds.includes(player.id)) {
             onChange(players.filter(({ id }) => id !== player.id));
         } else if (1 + members.length + players.length < MAX_GROUP_SIZE) {
@@ -43,12 +44,7 @@ export function MemberSelection({ members, players, onChange, submitLabel, isSub
     }
 
     return (
-        <KeyboardAvoidingView
-            behavior='padding'
-            automaticOffset
-            keyboardVerticalOffset={-bottomInset}
-            style={styles.fill}
-        >
+        <>
             <PlayerPicker onPress={togglePlayer} selectedIds={selectedIds} memberIds={members.map(({ id }) => id)} />
             <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
                 {players.length > 0 ? (
@@ -73,6 +69,6 @@ export function MemberSelection({ members, players, onChange, submitLabel, isSub
                     onPress={onSubmit}
                 />
             </View>
-        </KeyboardAvoidingView>
+        </>
     );
 }

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { useCreateGroup } from 'Queries/chats';
-import { Screen, ScreenHeader } from 'UI/Components';
+import { ConfirmSheet, Screen, ScreenHeader } from 'UI/Components';
 import { GROUP_NAME_SCHEMA, GroupNameField, useErrorToast } from 'UI/Widgets';
 
 import { MemberSelection } from './MemberSelection';
@@ -24,9 +24,18 @@ export function NewGroup() {
         onSubmit: ({ name }) =>
             createGroup.mutate(
                 { id: groupId, name: name.trim(), user_ids: players.map((player) => player.id) },
-                { onSuccess: (chat) => navigation.replace('Chat', { conversationId: chat.id }), onError: showError }
+                { onError: showError }
             )
     });
+    const [blockedAction, setBlockedAction] = useState(null);
+    const isCreated = createGroup.isSuccess;
+
+    usePreventRemove((form.dirty || players.length > 0) && !isCreated, ({ data }) => setBlockedAction(data.action));
+    useEffect(() => {
+        if (isCreated) {
+            navigation.replace('Chat', { conversationId: groupId });
+        }
+    }, [groupId, isCreated, navigation]);
 
     return (
         <Screen>
@@ -39,6 +48,14 @@ export function NewGroup() {
                 submitLabel={t('chats.newGroup.create')}
                 isSubmitting={createGroup.isPending}
                 onSubmit={() => form.handleSubmit()}
+            />
+            <ConfirmSheet
+                isOpen={blockedAction !== null}
+                isDestructive
+                onClose={() => setBlockedAction(null)}
+                title={t('chats.newGroup.discardTitle')}
+                confirmLabel={t('chats.newGroup.discard')}
+                onConfirm={() => navigation.dispatch(blockedAction)}
             />
         </Screen>
     );

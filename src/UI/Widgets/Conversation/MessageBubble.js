@@ -64,7 +64,7 @@ export function MessageBubble({ message, isOwn, hasTail, onOpenMenu }) {
                     <Icon icon={CopyIcon} size={20} color={color} />
                 </View>
             ) : (
-                <Text color={color} style={styles.bubbleContent}>
+                <Text color={color} weight={hasGradient ? 'medium' : undefined} style={styles.bubbleContent}>
                     {message.body}
                 </Text>
             )}

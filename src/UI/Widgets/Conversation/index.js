@@ -1,7 +1,7 @@
 import { ChatRoundLineIcon } from '@solar-icons/react-native/bold/chat-round-line';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, ScrollView } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { colors } from 'Assets/theme';
@@ -31,6 +31,7 @@ const getRowKey = ({ message }) => `${message.sender.id}/${message.client_id}`;
  * @param {string} props.conversationId
  * @param {boolean} [props.hasSenderNames] For a conversation of more than two.
  * @param {boolean} [props.hasReadMark] Marks messages as read while they are in view. Rooms have no unread counts.
+ * @param {import('react').ReactNode} [props.intro] Shown above the first message.
  * @param {string} [props.emptyMessage] Shown under "No messages yet".
  * @param {string | null} [props.closedMessage] Replaces the input bar with the reason why the user cannot write.
  */
@@ -43,6 +44,7 @@ function ConversationContent({
     conversationId,
     hasSenderNames = false,
     hasReadMark = false,
+    intro,
     emptyMessage,
     closedMessage
 }) {
@@ -74,11 +76,11 @@ function ConversationContent({
         );
     }
 
-    function renderOlderPageStatus() {
+    function renderHistoryStart() {
         if (olderPage.isError) {
             return <Button variant='text' isCompact label={t('conversation.loadOlder')} onPress={loadOlderMessages} />;
         }
-        return olderPage.isPending ? <ActivityIndicator color={colors.link} style={styles.spinner} /> : null;
+        return query.data?.olderCursor ? <ActivityIndicator color={colors.link} style={styles.spinner} /> : intro;
     }
 
     return (
@@ -98,7 +100,8 @@ function ConversationContent({
                     keyExtractor={getRowKey}
                     initialNumToRender={INITIAL_ROW_COUNT}
                     onEndReached={olderPage.isError ? undefined : loadOlderMessages}
-                    ListFooterComponent={renderOlderPageStatus()}
+                    ListFooterComponent={<View>{renderHistoryStart()}</View>}
+                    ListFooterComponentStyle={styles.historyStart}
                     maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
                     indicatorStyle='white'
                     keyboardDismissMode='interactive'
@@ -106,7 +109,8 @@ function ConversationContent({
                     contentContainerStyle={styles.listContent}
                 />
             ) : (
-                <ScrollView contentContainerStyle={styles.placeholderContent}>
+                <ScrollView contentContainerStyle={styles.listContent}>
+                    {intro}
                     <QueryFallback query={query} skeleton={<ConversationSkeleton />} isCompact>
                         <EmptyState
                             isCompact

@@ -8,10 +8,11 @@ const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + spacing.md;
 
 export const styles = StyleSheet.create({
     fill: { flex: 1 },
-    listContent: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.cardGap },
-    placeholderContent: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.gutter },
+    listContent: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+    // The list is inverted, so this keeps the intro at the top of a short history.
+    historyStart: { flexGrow: 1, justifyContent: 'flex-end' },
     spinner: { padding: spacing.lg },
-    skeleton: { gap: spacing.md },
+    skeleton: { gap: spacing.md, paddingTop: spacing.xl },
     ownSkeleton: { alignSelf: 'flex-end' },
 
     row: { paddingTop: spacing.xs },
