@@ -9,8 +9,8 @@ const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + spacing.md;
 export const styles = StyleSheet.create({
     fill: { flex: 1 },
     listContent: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
-    // The list is inverted, so this keeps the intro at the top of a short history.
-    historyStart: { flexGrow: 1, justifyContent: 'flex-end' },
+    // Keeps the intro at the top of a short history.
+    historyStart: { flexGrow: 1 },
     spinner: { padding: spacing.lg },
     skeleton: { gap: spacing.md, paddingTop: spacing.xl },
     ownSkeleton: { alignSelf: 'flex-end' },
