@@ -398,6 +398,7 @@ def upgrade() -> None:
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("joined_after_sequence", sa.Integer(), server_default="0", nullable=False),
         sa.Column("last_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("is_muted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["conversation_id"],
             ["conversations.id"],

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -70,4 +70,10 @@ async def remove_members(session: AsyncSession, *, conversation_id: UUID, user_i
         delete(ConversationMember).where(
             ConversationMember.conversation_id == conversation_id, ConversationMember.user_id.in_(user_ids)
         )
+    )
+
+
+async def set_member_muted(session: AsyncSession, *, conversation_id: UUID, user_id: UUID, is_muted: bool) -> None:
+    await session.execute(
+        update(ConversationMember).filter_by(conversation_id=conversation_id, user_id=user_id).values(is_muted=is_muted)
     )

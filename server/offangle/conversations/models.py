@@ -50,6 +50,8 @@ class ConversationMember(Base):
     # Messages up to this sequence number were sent to a group before the member was added, and stay private.
     joined_after_sequence: Mapped[int] = mapped_column(server_default="0")
     last_read_sequence: Mapped[int] = mapped_column(server_default="0")
+    # Set by the owner of a room. A muted member reads but cannot send.
+    is_muted: Mapped[bool] = mapped_column(server_default=text("false"))
 
 
 class Message(Base):

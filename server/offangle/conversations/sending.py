@@ -34,6 +34,7 @@ RECIPIENT_IDS = (
 IS_SENDER_ALLOWED = exists().where(
     ConversationMember.conversation_id == CONVERSATION_ID,
     ConversationMember.user_id == SENDER_ID,
+    ~ConversationMember.is_muted,
     User.id == ConversationMember.user_id,
     ~User.is_banned,
 )
@@ -86,6 +87,9 @@ async def raise_refusal(context: AppContext, *, conversation_id: UUID, sender_id
     async with context.create_session() as session:
         require_unbanned(await get_player(session, sender_id))
         conversation = await get_conversation(session, conversation_id=conversation_id, member_id=sender_id)
+        member = await session.get(ConversationMember, (conversation_id, sender_id))
+    if member and member.is_muted:
+        raise ForbiddenError("muted_by_owner", f"the user is muted in conversation_id={conversation_id}")
     raise ContactBlockedError if conversation.first_user_id else ConversationNotFoundError(conversation_id)
 
 

@@ -143,6 +143,15 @@ async def test_game_name_message_needs_a_linked_account(app, player, chat_id):
     assert answer["code"] == "game_name_unavailable"
 
 
+async def test_muted_member_cannot_send(app, context, session, player):
+    conversation_id = await create_room_conversation(context, [player])
+    await membership.set_member_muted(session, conversation_id=conversation_id, user_id=player.user.id, is_muted=True)
+    await session.commit()
+
+    async with open_socket(app, player) as socket:
+        assert (await request_message(socket, conversation_id))["code"] == "muted_by_owner"
+
+
 async def test_room_message_costs_one_statement(context, create_player):
     members = [await create_player() for _ in range(12)]
     conversation_id = await create_room_conversation(context, members)
