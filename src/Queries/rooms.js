@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from 'Api/ApiContext';
-import { useSocket } from 'Api/SocketContext';
 
 import { usePagedQuery } from './pagedQuery';
 
@@ -132,15 +131,5 @@ export function useMuteMember(roomId) {
                 params: buildRoomParams(roomId, userId),
                 body: { is_muted: isMuted }
             })
-    });
-}
-
-/** Its variable is `{ is_self_muted, is_listen_only }`. */
-export function useSetOwnMute(roomId) {
-    const socket = useSocket();
-    return useMutation({
-        mutationFn: (state) => socket.request({ type: 'mute', room_id: roomId, ...state }),
-        // A delayed retry could overwrite a later state.
-        retry: false
     });
 }

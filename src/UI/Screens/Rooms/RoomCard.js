@@ -56,7 +56,7 @@ export function RoomCard(props) {
     return (
         <Card variant={explanation ? 'inactive' : joinableVariant} style={styles.card}>
             <View style={styles.row}>
-                <Touchable hasScale={false} onPress={onOpen} style={[styles.row, styles.fill]}>
+                <Touchable role='button' hasScale={false} onPress={onOpen} style={[styles.row, styles.fill]}>
                     <IconTile icon={icon} color={explanation ? 'textMuted' : color} size={44} />
                     <View style={styles.fill}>
                         <Text variant='button' color={explanation ? 'textSecondary' : 'textPrimary'} numberOfLines={2}>
