@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from offangle.conversations.membership import add_members, remove_members
+from offangle.conversations.membership import add_members, remove_members, set_member_muted
 from offangle.core.context import AppContext
 from offangle.realtime.publishing import publish_event
 from offangle.realtime.schemas import Event
@@ -49,12 +49,15 @@ class RoomTransaction:
         await self.session.flush()
         if room.conversation_id:
             await add_members(self.session, conversation_id=room.conversation_id, user_ids=[user.id], now=now)
+        if member.is_muted_by_owner:
+            await self._sync_conversation_mute(room, member)
         event = JoinEvent(room_id=room.id, member=build_member(member, user, now))
         self.events.append((await self._list_member_ids(room), event))
 
     async def update_mute_state(self, room: Room, member: RoomMember, **flags: bool) -> None:
         for name, value in flags.items():
             setattr(member, name, value)
+        await self._sync_conversation_mute(room, member)
         event = MuteEvent(room_id=room.id, user_id=member.user_id, state=MuteState.model_validate(member))
         self.events.append((await self._list_member_ids(room), event))
         self._sync_relay_participant(room, member.user_id)
@@ -84,6 +87,15 @@ class RoomTransaction:
             if room.conversation_id:
                 await remove_members(self.session, conversation_id=room.conversation_id, user_ids=user_ids)
         return user_ids
+
+    async def _sync_conversation_mute(self, room: Room, member: RoomMember) -> None:
+        if room.conversation_id:
+            await set_member_muted(
+                self.session,
+                conversation_id=room.conversation_id,
+                user_id=member.user_id,
+                is_muted=member.is_muted_by_owner,
+            )
 
     def _sync_relay_participant(self, room: Room, user_id: UUID) -> None:
         if room.type is RoomType.VOICE:
