@@ -33,3 +33,12 @@ jest.mock('react-native-gesture-handler', () => {
     const { FlatList, ScrollView } = require('react-native');
     return { ...jest.requireActual('react-native-gesture-handler'), FlatList, ScrollView };
 });
+
+// FlashList marks itself loaded in an animation frame, outside any act() scope. Here the frame runs at once.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+    const animationFrame = { requestAnimationFrame: (callback) => callback(0) };
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+        useUnmountAwareAnimationFrame: () => animationFrame
+    };
+});
