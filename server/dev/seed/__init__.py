@@ -6,6 +6,7 @@ from dev.seed.game_accounts import seed_game_accounts
 from dev.seed.notifications import seed_notifications
 from dev.seed.players import seed_players
 from dev.seed.posts import seed_posts
+from dev.seed.reports import seed_reports
 from dev.seed.rooms import seed_rooms
 from dev.seed.store import seed_store
 from offangle.core.context import AppContext
@@ -24,4 +25,5 @@ async def seed_database(context: AppContext) -> None:
     await seed_store(context, players)
     await seed_boosts(context, players)
     await seed_notifications(context, players)
+    await seed_reports(context, players)
     await seed_rooms(context, players)

@@ -664,6 +664,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", name=op.f("pk_sync_runs")),
     )
     op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "message", "room", "user", name="targettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("room_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "resolution",
+            sa.Enum("hidden", "banned", "dismissed", name="resolution", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(resolution IS NULL) = (resolved_at IS NULL)", name=op.f("ck_moderation_cases_resolution_has_time")
+        ),
+        sa.CheckConstraint(
+            "target_id = coalesce(post_id, comment_id, message_id, room_id, author_id)",
+            name=op.f("ck_moderation_cases_has_target"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_moderation_cases_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_moderation_cases_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_cases_moderator_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_moderation_cases_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_moderation_cases_room_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+    )
+    op.create_index(op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_comment_id"), "moderation_cases", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_message_id"), "moderation_cases", ["message_id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_moderator_id"), "moderation_cases", ["moderator_id"], unique=False)
+    op.create_index(
+        "ix_moderation_cases_open",
+        "moderation_cases",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_moderation_cases_post_id"), "moderation_cases", ["post_id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_resolved_at_id"), "moderation_cases", ["resolved_at", "id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_room_id"), "moderation_cases", ["room_id"], unique=False)
+    op.create_index(op.f("ix_moderation_cases_target_id"), "moderation_cases", ["target_id"], unique=False)
+    op.create_index(
+        "uq_moderation_cases_open_target",
+        "moderation_cases",
+        ["target_id", "target_type"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -756,9 +827,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_room_restrictions")),
     )
     op.create_index(op.f("ix_room_restrictions_user_id"), "room_restrictions", ["user_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "hate",
+                "sexual_content",
+                "spam",
+                "cheating",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("case_id", "reporter_id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_room_restrictions_user_id"), table_name="room_restrictions")
     op.drop_table("room_restrictions")
     op.drop_index("uq_room_members_one_voice_room", table_name="room_members", postgresql_where=sa.text("is_voice"))
@@ -771,6 +872,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_comment_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        "uq_moderation_cases_open_target",
+        table_name="moderation_cases",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_moderation_cases_target_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_room_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_resolved_at_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_post_id"), table_name="moderation_cases")
+    op.drop_index(
+        "ix_moderation_cases_open", table_name="moderation_cases", postgresql_where=sa.text("resolved_at IS NULL")
+    )
+    op.drop_index(op.f("ix_moderation_cases_moderator_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_message_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_comment_id"), table_name="moderation_cases")
+    op.drop_index(op.f("ix_moderation_cases_author_id"), table_name="moderation_cases")
+    op.drop_table("moderation_cases")
     op.drop_table("sync_runs")
     op.drop_table("store_snapshots")
     op.drop_index("ix_store_rotations_history", table_name="store_rotations")
