@@ -2,18 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
 from offangle.auth.dependencies import require_unbanned
 from offangle.conversations.membership import create_room_conversation
 from offangle.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from offangle.rooms.models import CloseReason, Room, RoomMember, RoomRestriction, RoomType
-from offangle.rooms.reading import get_join_refusal, get_room_row
+from offangle.rooms.reading import IS_OPEN, get_join_refusal, get_room_row
 from offangle.rooms.schemas import JoinRefusal, LeaveReason, MuteFrame, RoomCreate
 from offangle.rooms.transaction import RoomTransaction
 from offangle.users.models import User
 from offangle.users.service import get_player
+
+MAX_OPEN_ROOMS_PER_OWNER = 5
 
 
 async def lock_user(transaction: RoomTransaction, user: User) -> None:
@@ -75,6 +77,10 @@ async def create_room(transaction: RoomTransaction, *, owner: User, body: RoomCr
     except IntegrityError as error:
         raise ConflictError("id_taken", f"id={body.id} belongs to another user's room") from error
     await enter_room(transaction, room, owner, leaves_voice_room=body.leaves_voice_room)
+    # Counted last, because entering a voice room can close the owner's previous one.
+    room_count = await session.execute(select(func.count()).where(Room.owner_id == owner.id, IS_OPEN))
+    if room_count.scalar_one() > MAX_OPEN_ROOMS_PER_OWNER:
+        raise ConflictError("too_many_rooms", f"a user can own {MAX_OPEN_ROOMS_PER_OWNER} open rooms")
 
 
 async def join_room(transaction: RoomTransaction, *, room_id: UUID, user: User, leaves_voice_room: bool) -> None:

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.rooms.support import ROOM_FIELDS, list_rooms, post_room
+from tests.rooms.support import ROOM_FIELDS, get_room, list_room_names, list_rooms, post_room
 from tests.support import get_error
 
 
@@ -62,3 +62,18 @@ async def test_simultaneous_retries_create_one_room(owner):
 
 async def test_id_of_another_users_room_is_refused(player, room_id):
     assert get_error(await post_room(player, id=room_id)) == (409, "id_taken")
+
+
+async def test_sixth_open_room_of_one_owner_is_refused(owner):
+    for _ in range(5):
+        await post_room(owner, type="text")
+
+    assert get_error(await post_room(owner, type="text")) == (409, "too_many_rooms")
+    assert (await list_rooms(owner))["total_count"] == 5
+
+
+async def test_new_voice_room_closes_the_owners_previous_one(owner, room_id):
+    await post_room(owner, name="Second", leaves_voice_room=True)
+
+    assert await list_room_names(owner) == ["Second"]
+    assert (await get_room(owner, room_id))["close_reason"] == "owner_left"

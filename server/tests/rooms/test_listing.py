@@ -89,10 +89,10 @@ async def test_statement_count_does_not_grow_with_the_room_count(context, owner,
     await list_rooms(member)
     with record_statements(context) as one_room_statements:
         await list_rooms(member)
-    for _ in range(5):
+    for _ in range(4):
         await create_room(owner, member, type="text")
 
-    with record_statements(context) as six_room_statements:
+    with record_statements(context) as five_room_statements:
         await list_rooms(member)
 
-    assert len(six_room_statements) == len(one_room_statements)
+    assert len(five_room_statements) == len(one_room_statements)

@@ -25,7 +25,7 @@ function JoinFooter({ room }) {
 
     return (
         <>
-            {explanation ? <StatusBanner title={explanation} /> : null}
+            {explanation ? <StatusBanner title={t('room.cannotJoin')} message={explanation} /> : null}
             {!explanation && room.type === 'voice' ? (
                 <Text variant='small' color='textSecondary' align='center'>
                     {t('room.microphoneHint')}
@@ -58,7 +58,7 @@ export function RoomPreview({ room, onOpenMenu }) {
         <>
             <ScreenHeader title={t(`room.title.${room.type}`)} trailing={<RoomMenuButton onPress={onOpenMenu} />} />
             <FormScrollView footer={<JoinFooter room={room} />}>
-                <Card variant='accent' padding={16} style={styles.summary}>
+                <Card variant='accent' style={styles.summary}>
                     <IconTile {...ROOM_TYPE_ICONS[room.type]} isTinted size={64} />
                     <Text role='heading' variant='title' align='center' style={styles.name}>
                         {room.name}
