@@ -47,15 +47,16 @@ async def send_code(context: AppContext, *, email: str, code: str) -> None:
     )
 
 
-async def redeem_code(session: AsyncSession, context: AppContext, *, email: str, code: str) -> bool:
-    """Consume the code and return True, or count a failed attempt and return False. The caller commits both."""
+async def redeem_code(session: AsyncSession, context: AppContext, *, email: str, code: str) -> None:
+    """Consume the code, or raise `InvalidInputError`. The caller commits in both cases, so a failed attempt counts."""
     stored_code = await session.get(SignInCode, email, with_for_update=True)
     if stored_code is None or stored_code.expires_at <= context.now:
         raise InvalidInputError("code_expired", "no unexpired, unused code exists for this email")
+    if stored_code.attempt_count < MAX_ATTEMPT_COUNT:
+        if hmac.compare_digest(stored_code.code_digest, compute_code_digest(context, email, code)):
+            await session.delete(stored_code)
+            return
+        stored_code.attempt_count += 1
     if stored_code.attempt_count >= MAX_ATTEMPT_COUNT:
         raise InvalidInputError("code_attempts_exhausted", f"the code had {MAX_ATTEMPT_COUNT} failed attempts")
-    if not hmac.compare_digest(stored_code.code_digest, compute_code_digest(context, email, code)):
-        stored_code.attempt_count += 1
-        return False
-    await session.delete(stored_code)
-    return True
+    raise InvalidInputError("code_incorrect", "code does not match the one sent to this email")

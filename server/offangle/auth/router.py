@@ -39,9 +39,11 @@ async def create_session(
     context: Context,
 ) -> Response:
     await context.rate_limiter.consume(SIGN_IN_ATTEMPTS_PER_CLIENT, client_address)
-    if not await codes.redeem_code(session, context, email=body.email, code=body.code):
+    try:
+        await codes.redeem_code(session, context, email=body.email, code=body.code)
+    except InvalidInputError:
         await session.commit()
-        raise InvalidInputError("code_incorrect", "code does not match the one sent to this email")
+        raise
     response = await session_backend.login(strategy, await get_or_create_user(session, body.email))
     await session.commit()
     return response

@@ -90,12 +90,21 @@ async def test_correct_code_is_refused_after_5_failed_attempts(client, request_c
     assert get_error(await submit_code(client, code)) == (422, "code_attempts_exhausted")
 
 
+async def test_fifth_failed_attempt_reports_that_none_is_left(client, request_code):
+    wrong_code = get_wrong_code(await request_code())
+
+    error_codes = [get_error(await submit_code(client, wrong_code))[1] for _ in range(5)]
+
+    assert error_codes == ["code_incorrect"] * 4 + ["code_attempts_exhausted"]
+
+
 async def test_concurrent_guesses_get_5_attempts(client, request_code):
     wrong_code = get_wrong_code(await request_code())
 
     responses = await asyncio.gather(*(submit_code(client, wrong_code) for _ in range(20)))
 
-    assert [response.json()["code"] for response in responses].count("code_incorrect") == 5
+    error_codes = sorted(response.json()["code"] for response in responses)
+    assert error_codes == ["code_attempts_exhausted"] * 16 + ["code_incorrect"] * 4
 
 
 async def test_sixth_code_for_an_address_is_rate_limited(client, request_code):
