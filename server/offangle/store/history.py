@@ -23,34 +23,39 @@ def get_item_ids(offers: Iterable[Offer]) -> set[str]:
     return {offer.item.id for offer in offers}
 
 
-def is_same_rotation(rotation: StoreRotationRead, kind: SectionKind, section: Section) -> bool:
+def is_same_rotation(rotation: StoreRotation, kind: SectionKind, section: Section) -> bool:
     return (
         rotation.kind is kind
-        and get_item_ids(rotation.offers) == get_item_ids(section.offers)
+        and get_item_ids(map(Offer.model_validate, rotation.offers)) == get_item_ids(section.offers)
         and section.expires_at - rotation.expires_at < MAX_EXPIRY_DRIFT
     )
 
 
 async def list_rotations_expiring_after(
     session: AsyncSession, account_id: UUID, time: datetime
-) -> Sequence[StoreRotationRead]:
+) -> Sequence[StoreRotation]:
     query = select(StoreRotation).where(StoreRotation.game_account_id == account_id, StoreRotation.expires_at > time)
-    return [StoreRotationRead.model_validate(rotation) for rotation in await session.scalars(query)]
+    return (await session.scalars(query)).all()
 
 
 async def record_rotations(session: AsyncSession, account_id: UUID, storefront: Storefront, now: datetime) -> None:
     known_rotations = await list_rotations_expiring_after(session, account_id, now - MAX_EXPIRY_DRIFT)
-    session.add_all(
-        StoreRotation(
-            game_account_id=account_id,
-            kind=kind,
-            offers=[offer.model_dump(mode="json") for offer in section.offers],
-            first_seen_at=now,
-            expires_at=section.expires_at,
-        )
-        for kind, section in list_sections(storefront)
-        if section.offers and not any(is_same_rotation(rotation, kind, section) for rotation in known_rotations)
-    )
+    for kind, section in list_sections(storefront):
+        offers = [offer.model_dump(mode="json") for offer in section.offers]
+        rotation = next((known for known in known_rotations if is_same_rotation(known, kind, section)), None)
+        if rotation is None and offers:
+            session.add(
+                StoreRotation(
+                    game_account_id=account_id,
+                    kind=kind,
+                    offers=offers,
+                    first_seen_at=now,
+                    expires_at=section.expires_at,
+                )
+            )
+        elif rotation and all(offer.item.name for offer in section.offers):
+            # The catalog can lag a patch, so the first fetch may have had no name for an item.
+            rotation.offers = offers
 
 
 async def record_appearances(session: AsyncSession, account_id: UUID, storefront: Storefront, now: datetime) -> None:

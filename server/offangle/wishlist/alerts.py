@@ -3,17 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.game_accounts.models import GameAccount
 from offangle.notifications.models import Notification, NotificationType
 from offangle.notifications.service import create_notifications
-from offangle.provider.storefront import Offer
+from offangle.provider.storefront import CatalogItem, Offer
 from offangle.store.history import list_rotations_expiring_after
 from offangle.store.models import SectionKind
 from offangle.store.schemas import StoreRotationRead
 from offangle.wishlist.models import WishlistEntry
+from offangle.wishlist.service import list_entries
 
 SECTION_NAMES = {SectionKind.NIGHT_MARKET: "Night Market", SectionKind.BUNDLE: "in a bundle"}
 
@@ -31,6 +31,11 @@ def describe_offer(offer: Offer, kind: SectionKind, account_name: str | None) ->
     return " · ".join(part for part in parts if part)
 
 
+def fill_missing_name(offer: Offer, entry: WishlistEntry) -> Offer:
+    """An offer that was fetched during a catalog outage has no name, but its wishlist entry can have one."""
+    return offer if offer.item.name else offer.model_copy(update={"item": CatalogItem.model_validate(entry.item)})
+
+
 async def find_wishlisted_offers(
     session: AsyncSession, *, user_id: UUID, account_id: UUID, now: datetime
 ) -> list[tuple[StoreRotationRead, Offer]]:
@@ -38,17 +43,16 @@ async def find_wishlisted_offers(
 
     An offer that was already in the store when the user added its item is left out.
     """
-    entries = await session.execute(select(WishlistEntry.item_id, WishlistEntry.created_at).filter_by(user_id=user_id))
-    added_times = {entry.item_id: entry.created_at for entry in entries}
+    entries = {entry.item_id: entry for entry in await list_entries(session, user_id)}
     rotations = sorted(
-        await list_rotations_expiring_after(session, account_id, now),
+        map(StoreRotationRead.model_validate, await list_rotations_expiring_after(session, account_id, now)),
         key=lambda rotation: (rotation.first_seen_at, rotation.expires_at, rotation.kind),
     )
     offers_by_item_id = {
-        offer.item.id: (rotation, offer)
+        offer.item.id: (rotation, fill_missing_name(offer, entries[offer.item.id]))
         for rotation in rotations
         for offer in rotation.offers
-        if offer.item.id in added_times and added_times[offer.item.id] < rotation.first_seen_at
+        if offer.item.id in entries and entries[offer.item.id].created_at < rotation.first_seen_at
     }
     return list(offers_by_item_id.values())
 

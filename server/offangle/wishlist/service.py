@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,13 +21,23 @@ from offangle.wishlist.schemas import StoreItemRead
 MAX_WISHLIST_SIZE = 200
 
 
-async def list_items(session: AsyncSession, user_id: UUID) -> list[CatalogItem]:
+async def list_entries(session: AsyncSession, user_id: UUID) -> Sequence[WishlistEntry]:
     query = (
-        select(WishlistEntry.item)
+        select(WishlistEntry)
         .where(WishlistEntry.user_id == user_id)
         .order_by(WishlistEntry.created_at.desc(), WishlistEntry.item_id)
     )
-    return [CatalogItem.model_validate(item) for item in await session.scalars(query)]
+    return (await session.scalars(query)).all()
+
+
+async def list_items(session: AsyncSession, user_id: UUID) -> list[CatalogItem]:
+    return [CatalogItem.model_validate(entry.item) for entry in await list_entries(session, user_id)]
+
+
+async def replace_item(session: AsyncSession, *, user_id: UUID, item: CatalogItem) -> None:
+    await session.execute(
+        update(WishlistEntry).filter_by(user_id=user_id, item_id=item.id).values(item=item.model_dump(mode="json"))
+    )
 
 
 async def attach_appearances(

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from offangle.core.context import AppContext
-from offangle.core.errors import NotFoundError
+from offangle.core.errors import NotFoundError, UnavailableError
 from offangle.core.jobs import Job
 from offangle.game_accounts.entitlements import can_call_provider
 from offangle.game_accounts.models import GameAccount
@@ -12,7 +12,9 @@ from offangle.notifications.service import deliver_notifications
 from offangle.store import snapshots
 from offangle.store.models import StoreSnapshot
 from offangle.users.models import User
+from offangle.wishlist import service
 from offangle.wishlist.alerts import create_alerts
+from offangle.wishlist.catalog import get_catalog
 from offangle.wishlist.models import WishlistSchedule
 
 # All stores reset at the same time, so each user's check follows at its own offset within this window.
@@ -63,8 +65,25 @@ async def fetch_store_if_due(context: AppContext, account: GameAccount) -> None:
         await snapshots.fetch_store(context, account)
 
 
+async def resolve_unnamed_items(context: AppContext, user_id: UUID) -> None:
+    """Update the wishlist items that were added from an offer before the catalog listed them."""
+    async with context.create_session() as session:
+        item_ids = [item.id for item in await service.list_items(session, user_id) if item.name is None]
+    if not item_ids:
+        return
+    try:
+        items_by_id = (await get_catalog(context)).items_by_id
+    except UnavailableError:
+        return
+    async with context.create_session.begin() as session:
+        for item_id in item_ids:
+            if item_id in items_by_id:
+                await service.replace_item(session, user_id=user_id, item=items_by_id[item_id])
+
+
 async def check_wishlist(context: AppContext, user_id: UUID) -> None:
     """Bring the user's stores up to date, notify the user of wishlist items in them, and schedule the next check."""
+    await resolve_unnamed_items(context, user_id)
     async with context.create_session() as session:
         query = select(GameAccount).join(User).where(User.id == user_id, can_call_provider(context.now))
         accounts = (await session.scalars(query)).all()

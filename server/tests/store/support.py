@@ -1,5 +1,8 @@
+from unittest.mock import patch
+
 from dev.game_accounts import link_fake_account
 from dev.provider.fake import FakeGameProvider
+from offangle.provider.storefront import ItemCatalog
 
 
 class RecordingProvider(FakeGameProvider):
@@ -13,6 +16,11 @@ class RecordingProvider(FakeGameProvider):
         if self.store_error:
             raise self.store_error
         return await super().get_store(credentials)
+
+
+def patch_empty_catalog():
+    """Return a context manager inside which the fake provider's catalog lists no item."""
+    return patch("dev.provider.fake.ITEM_CATALOG", ItemCatalog())
 
 
 async def link_account(context, player, **options):

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from offangle.provider.storefront import Storefront
 from offangle.store.snapshots import lock_snapshot, save_storefront
-from tests.store.support import load_store, refresh_store
+from tests.store.support import load_store, patch_empty_catalog, refresh_store
 
 
 async def get_history(player, account, **parameters):
@@ -50,3 +50,25 @@ async def test_night_market_is_listed_once_for_its_whole_run(player, account, pr
     kinds = [rotation["kind"] for rotation in (await get_history(player, account))["items"]]
 
     assert sorted(kinds) == ["daily", "daily", "night_market"]
+
+
+async def get_first_item_name(player, account):
+    return (await get_history(player, account))["items"][0]["offers"][0]["item"]["name"]
+
+
+async def test_refresh_names_the_items_that_the_catalog_lacked(player, account):
+    with patch_empty_catalog():
+        await load_store(player, account)
+
+    await refresh_store(player, account)
+
+    assert await get_first_item_name(player, account) == "Cinderwake"
+
+
+async def test_refresh_during_a_catalog_outage_keeps_the_names(player, account):
+    await load_store(player, account)
+
+    with patch_empty_catalog():
+        await refresh_store(player, account)
+
+    assert await get_first_item_name(player, account) == "Cinderwake"

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from offangle.notifications.models import Notification
 from offangle.provider.errors import ProviderUnavailableError
 from offangle.wishlist.tasks import check_wishlist, compute_next_check_time, enqueue_wishlist_checks
-from tests.store.support import link_account, load_store
+from tests.store.support import link_account, load_store, patch_empty_catalog
 
 # From the clock's start to the end of the window in which checks follow the reset.
 TIME_TO_CHECK = timedelta(hours=12, minutes=30)
@@ -157,3 +157,22 @@ def test_checks_are_spread_over_30_minutes_after_the_reset():
     ]
 
     assert [time.strftime("%H:%M:%S") for time in times] == ["00:00:00", "00:15:00", "00:29:59", "00:00:00"]
+
+
+async def test_alert_names_its_item_during_a_catalog_outage(player, account, provider, session, run_checks):
+    await add_item_before_its_reset(player, provider, "knife_glacier")
+
+    with patch_empty_catalog():
+        await run_checks(TIME_TO_CHECK)
+
+    assert await list_alert_texts(session) == ["Hoarfrost Knife"]
+
+
+async def test_check_names_an_item_that_was_added_before_the_catalog_listed_it(player, account, run_checks):
+    with patch_empty_catalog():
+        await load_store(player, account)
+        await player.client.put("/wishlist/rifle_ember")
+
+    await run_checks(timedelta(minutes=1))
+
+    assert (await player.client.get("/wishlist")).json()["items"][0]["item"]["name"] == "Cinderwake"
