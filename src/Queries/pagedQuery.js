@@ -33,13 +33,22 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
         await query.refetch();
     }
 
+    async function loadNextPage() {
+        // fetchNextPage cancels a running refetch, which would leave the earlier pages outdated.
+        const { fetchStatus, fetchMeta } = queryClient.getQueryState(queryKey) ?? {};
+        if (fetchStatus === 'fetching' && !fetchMeta?.fetchMore) {
+            await query.refetch({ cancelRefetch: false });
+        }
+        await query.fetchNextPage({ cancelRefetch: false });
+    }
+
     return {
         query,
         items,
         listProps: {
             data: items,
             onRefresh: refreshFirstPage,
-            onLoadMore: () => query.fetchNextPage(),
+            onLoadMore: loadNextPage,
             hasNextPage: query.hasNextPage,
             isFetchingNextPage: query.isFetchingNextPage,
             isFetchNextPageError: query.isFetchNextPageError
