@@ -52,7 +52,7 @@ function SessionScope({ token, onTokenChange, children }) {
         }
 
         function handleError(error) {
-            if (error.status === 401) {
+            if (error.status === 401 && token !== null) {
                 replaceToken(null);
             } else if (error.code === 'banned') {
                 cache.queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });

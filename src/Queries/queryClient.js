@@ -54,6 +54,8 @@ export function createSessionCache() {
             maxAge: CACHE_LIFETIME_MS,
             dehydrateOptions: {
                 shouldDehydrateQuery: shouldPersist,
+                // A restored mutation has no function to run, and would block later ones in its scope.
+                shouldDehydrateMutation: () => false,
                 serializeData: (data) => keepFirstPages(data, PERSISTED_PAGE_COUNT)
             }
         },

@@ -1,7 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 
 import { useApi } from 'Api/ApiContext';
+import { isTransientError } from 'Api/ApiError';
 
 import { useCurrentUserQuery } from './currentUser';
 import { deleteStoredValues } from './storedValues';
@@ -26,13 +27,29 @@ export function useClearLocalSession() {
     };
 }
 
+/** Deletes the server's session. After a transient failure, it tries again at the next reconnection of this process. */
+async function deleteServerSession(api) {
+    try {
+        await api.delete('/sessions/current');
+    } catch (error) {
+        if (isTransientError(error)) {
+            // Until the session is deleted, its push token still receives the user's notifications.
+            const unsubscribe = onlineManager.subscribe((isOnline) => {
+                if (isOnline) {
+                    unsubscribe();
+                    deleteServerSession(api);
+                }
+            });
+        }
+    }
+}
+
 /** Signs out on this phone even when the server cannot be told. */
 export function useSignOut() {
     const api = useApi();
     const clearLocalSession = useClearLocalSession();
     return useMutation({
-        mutationFn: () => api.delete('/sessions/current'),
-        retry: false,
-        onSettled: clearLocalSession
+        mutationFn: () => deleteServerSession(api),
+        onSuccess: clearLocalSession
     });
 }

@@ -12,6 +12,7 @@ import { PERSISTED } from './queryClient';
 export const STORE_ITEMS_KEY = ['storeItems'];
 
 const WISHLIST_KEY = [...STORE_ITEMS_KEY, 'wishlist'];
+const SEARCH_RESULT_LIFETIME_MS = 5 * 60 * 1000;
 
 export function useWishlist(options) {
     const api = useApi();
@@ -89,6 +90,7 @@ export function useCatalog({ searchText, itemType }) {
     return usePagedQuery({
         queryKey: [...STORE_ITEMS_KEY, 'catalog', filters],
         fetchPage: (cursor) => api.get('/store-items', { params: { query: { ...filters, cursor } } }),
-        placeholderData: keepPreviousData
+        placeholderData: keepPreviousData,
+        gcTime: SEARCH_RESULT_LIFETIME_MS
     });
 }

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useApi } from 'Api/ApiContext';
-import { useSignOut } from 'Queries/session';
+import { useSession, useSignOut } from 'Queries/session';
 import { useStoredValue } from 'Queries/storedValues';
 import { buildCurrentUser } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
@@ -30,6 +30,16 @@ function HealthScreen() {
     const api = useApi();
     const query = useQuery({ queryKey: ['health'], queryFn: () => api.get('/health'), retryDelay: 0 });
     return <QueryFallback query={query} />;
+}
+
+function SignedOutScreen() {
+    const { startSession } = useSession();
+    return (
+        <>
+            <HealthScreen />
+            <Button label='Sign in' onPress={() => startSession('new-token')} />
+        </>
+    );
 }
 
 async function renderWithSavedDraft() {
@@ -60,6 +70,18 @@ describe('signing out', () => {
         expect(await services.tokenStore.getToken()).toBeNull();
     });
 
+    it('deletes the server’s session once the server is reachable again', async () => {
+        const { server } = await renderWithSavedDraft();
+        server.routes['DELETE /sessions/current'] = () => Promise.reject(new Error('connection refused'));
+        await setOnline(false);
+        await signOutAndWait();
+        server.routes['DELETE /sessions/current'] = jest.fn(() => null);
+
+        await setOnline(true);
+
+        await waitFor(() => expect(server.routes['DELETE /sessions/current']).toHaveBeenCalled());
+    });
+
     it('clears the persisted cache', async () => {
         await renderWithSavedDraft();
         await waitFor(async () =>
@@ -88,6 +110,18 @@ describe('a 401', () => {
         await expireSession(rendered);
 
         expect(await rendered.services.tokenStore.getToken()).toBeNull();
+    });
+
+    it('does not prevent signing in when it arrives while signed out', async () => {
+        const { services } = await renderScreen(SignedOutScreen, {
+            user: null,
+            routes: { 'GET /health': buildErrorResponse(401, 'unauthorized') }
+        });
+        await screen.findByRole('button', { name: 'Try again' });
+
+        await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+        expect(await services.tokenStore.getToken()).toBe('new-token');
     });
 
     it('keeps the draft for the same user', async () => {
