@@ -13,6 +13,11 @@ export function isSectionActive(section) {
     return Boolean(section) && getSecondsUntil(section.expires_at) > 0;
 }
 
+/** The percentage on an offer's badge, or null. A free item has no badge, since its price already says so. */
+export function getBadgePercent(price) {
+    return price?.amount ? price.discount_percent : null;
+}
+
 export function formatItemName(item) {
     return item.name ?? t('storeItem.unknownName');
 }

@@ -6,6 +6,19 @@ import { useStore } from 'Queries/store';
 import { EmptyState, Screen, ScreenHeader, ScreenScrollView, SectionTitle } from 'UI/Components';
 import { BundleCard, OfferGrid, OfflineBanner, QueryFallback } from 'UI/Widgets';
 
+const getFullPrice = ({ price }) => price?.base_amount ?? price?.amount ?? 0;
+
+function sortByFullPrice(offers) {
+    return [...offers].sort((first, second) => getFullPrice(second) - getFullPrice(first));
+}
+
+function getPriceNote({ is_sold_whole_only: isSoldWholeOnly, offers }, t) {
+    if (isSoldWholeOnly) {
+        return t('store.bundle.wholeOnly');
+    }
+    return offers.some(({ price }) => price?.base_amount) ? t('store.bundle.bundlePrices') : null;
+}
+
 /** Shows the bundle `route.params.bundleId` of the selected account's store. */
 export function BundleDetailScreen({ route }) {
     const { t } = useTranslation();
@@ -32,11 +45,8 @@ function Bundle({ account, bundleId }) {
             {bundleOffer ? (
                 <>
                     <BundleCard bundleOffer={bundleOffer} />
-                    <SectionTitle
-                        title={t('store.bundle.contents')}
-                        trailing={bundleOffer.is_sold_whole_only ? t('store.bundle.wholeOnly') : null}
-                    />
-                    <OfferGrid offers={bundleOffer.offers} />
+                    <SectionTitle title={t('store.bundle.contents')} trailing={getPriceNote(bundleOffer, t)} />
+                    <OfferGrid offers={sortByFullPrice(bundleOffer.offers)} />
                 </>
             ) : (
                 <EmptyState

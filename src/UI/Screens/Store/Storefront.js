@@ -3,6 +3,7 @@ import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from 'UI/Components';
+import { Text } from 'UI/Primitives';
 import { RelativeTime } from 'UI/Widgets';
 import { isSectionActive } from 'Utils/store';
 import { formatLongAge } from 'Utils/time';
@@ -45,6 +46,11 @@ export function Storefront({ store, refresh, sharing, onExpire }) {
                     value={kind}
                     onChange={setSelectedKind}
                 />
+            ) : null}
+            {storefront[kind].offers.some(({ item }) => item.name === null) ? (
+                <Text variant='small' color='textSecondary'>
+                    {t('store.unknownItems')}
+                </Text>
             ) : null}
             {kind === 'daily' ? (
                 <DailyOffers

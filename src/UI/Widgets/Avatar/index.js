@@ -4,6 +4,7 @@ import { Image, View } from 'react-native';
 import { AVATAR_ART } from 'Assets/art/avatars';
 import { AVATAR_PRESETS } from 'Constants/profile';
 import { useServices } from 'Services';
+import { resolveImageUrl } from 'Utils/urls';
 import { styles } from './styles';
 
 const CORNER_RATIO = 0.3;
@@ -41,7 +42,7 @@ export const Avatar = memo(function Avatar({ user, size = 40, isOnline = false, 
                 {photoUrl && photoUrl !== failedUrl ? (
                     <Image
                         accessibilityIgnoresInvertColors
-                        source={{ uri: photoUrl.startsWith('/') ? config.apiUrl + photoUrl : photoUrl }}
+                        source={{ uri: resolveImageUrl(photoUrl, config.apiUrl) }}
                         style={dimensions}
                         onError={() => setFailedUrl(photoUrl)}
                     />

@@ -1,4 +1,8 @@
 import { BoxMinimalisticIcon } from '@solar-icons/react-native/bold/box-minimalistic';
+import { GalleryIcon } from '@solar-icons/react-native/bold/gallery';
+import { MedalStarIcon } from '@solar-icons/react-native/bold/medal-star';
+import { StickerSmileCircleIcon } from '@solar-icons/react-native/bold/sticker-smile-circle';
+import { TargetIcon } from '@solar-icons/react-native/bold/target';
 import { TextSquareIcon } from '@solar-icons/react-native/bold/text-square';
 import { useState } from 'react';
 import { Image, View } from 'react-native';
@@ -7,6 +11,14 @@ import { useServices } from 'Services';
 import { Icon } from 'UI/Primitives';
 import { resolveImageUrl } from 'Utils/urls';
 import { styles } from './styles';
+
+const PLACEHOLDER_ICONS = {
+    skin: TargetIcon,
+    charm: MedalStarIcon,
+    spray: StickerSmileCircleIcon,
+    card: GalleryIcon,
+    title: TextSquareIcon
+};
 
 /**
  * An item's art, or a placeholder when it has none or the download fails. Hidden from screen readers.
@@ -36,7 +48,7 @@ export function ItemImage({ item, height, onLoadEnd }) {
                 />
             ) : (
                 <Icon
-                    icon={item.type === 'title' ? TextSquareIcon : BoxMinimalisticIcon}
+                    icon={PLACEHOLDER_ICONS[item.type] ?? BoxMinimalisticIcon}
                     size={Math.round(height * 0.6)}
                     color='inputBorder'
                 />

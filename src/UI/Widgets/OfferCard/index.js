@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { offerTints } from 'Assets/theme';
 import { Badge } from 'UI/Components';
 import { Card, Text } from 'UI/Primitives';
-import { formatItemName, formatItemType } from 'Utils/store';
+import { formatItemName, formatItemType, getBadgePercent } from 'Utils/store';
 import { ItemImage } from '../ItemImage';
 import { Price } from '../Price';
 import { WishlistButton } from '../WishlistButton';
@@ -30,7 +30,7 @@ export function OfferCard({
 }) {
     const { t } = useTranslation();
     const { item, price, quantity } = offer;
-    const percent = price?.discount_percent;
+    const percent = getBadgePercent(price);
     const name = formatItemName(item);
 
     return (

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { motion } from 'Assets/theme';
 import { FadeIn } from 'UI/Primitives';
+import { getBadgePercent } from 'Utils/store';
 import { OfferCard } from '../OfferCard';
 import { styles } from './styles';
 
@@ -21,7 +22,7 @@ function splitIntoRows(offers, columnCount) {
  */
 export function OfferGrid({ offers, columnCount = 2, isStaggered = false, ...cardProps }) {
     const Cell = isStaggered ? StaggeredCell : PlainCell;
-    const hasBadgeSpace = offers.some(({ price }) => price?.discount_percent);
+    const hasBadgeSpace = offers.some(({ price }) => getBadgePercent(price));
 
     return splitIntoRows(offers, columnCount).map((offerIndexes) => (
         <View key={offerIndexes[0]} style={styles.row}>

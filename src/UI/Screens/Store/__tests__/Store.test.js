@@ -55,6 +55,12 @@ describe('offers', () => {
         expect(await screen.findByText('Unknown item')).toBeVisible();
     });
 
+    it('explains why an item has no name', async () => {
+        await renderOffer({ item: buildItem({ name: null }) });
+
+        expect(await screen.findByText(/^Some names and pictures haven’t reached us yet/)).toBeVisible();
+    });
+
     it('names the currency and the amount before a discount', async () => {
         await renderOffer({
             price: buildPrice({ currency: 'credits', amount: 2306, base_amount: 4350, discount_percent: 47 })
