@@ -15,6 +15,7 @@ class ConfigRead(Schema):
     privacy_url: HttpUrl
     support_email: str
     unofficial_notice: str
+    is_passkey_available: bool
 
 
 async def check_connections(context: AppContext) -> None:
@@ -39,4 +40,11 @@ async def check_health(context: Context) -> None:
 @router.get("/config")
 async def get_config(context: Context) -> ConfigRead:
     """Return the operator's texts and links. The app also probes this route for reachability."""
-    return ConfigRead.model_validate(context.settings)
+    settings = context.settings
+    return ConfigRead(
+        terms_url=settings.terms_url,
+        privacy_url=settings.privacy_url,
+        support_email=settings.support_email,
+        unofficial_notice=settings.unofficial_notice,
+        is_passkey_available=settings.passkey_domain is not None,
+    )
