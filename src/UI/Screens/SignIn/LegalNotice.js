@@ -1,18 +1,16 @@
-import { InfoCircleIcon } from '@solar-icons/react-native/outline/info-circle';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radii } from 'Assets/theme';
 import { useServerConfig } from 'Queries/config';
-import { Card, Icon, Text, Touchable } from 'UI/Primitives';
-import { useErrorToast } from 'UI/Widgets';
+import { Text, Touchable } from 'UI/Primitives';
+import { UnofficialNotice, useOpenExternalUrl } from 'UI/Widgets';
 import { styles } from './styles';
 
 function LegalLink({ label, url }) {
-    const showError = useErrorToast();
+    const openUrl = useOpenExternalUrl();
 
     return (
-        <Touchable role='link' style={styles.link} onPress={() => Linking.openURL(url).catch(showError)}>
+        <Touchable role='link' style={styles.link} onPress={() => openUrl(url)}>
             <Text variant='caption' weight='semiBold' color='link'>
                 {label}
             </Text>
@@ -20,24 +18,13 @@ function LegalLink({ label, url }) {
     );
 }
 
-/** The operator's notice and legal links. The bundled notice shows until the server has answered. */
 export function LegalNotice() {
     const { t } = useTranslation();
     const config = useServerConfig().data;
-    const notice = config?.unofficial_notice ?? t('signIn.unofficialNotice');
-    const firstSentenceLength = notice.indexOf('. ') + 1;
 
     return (
         <>
-            <Card variant='inactive' radius={radii.row} style={styles.notice}>
-                <Icon icon={InfoCircleIcon} size={22} color='link' />
-                <Text variant='small' color='textSecondary' style={styles.noticeText}>
-                    <Text variant='small' weight='semiBold'>
-                        {notice.slice(0, firstSentenceLength)}
-                    </Text>
-                    {notice.slice(firstSentenceLength)}
-                </Text>
-            </Card>
+            <UnofficialNotice />
             <View style={styles.links}>
                 {config ? (
                     <>

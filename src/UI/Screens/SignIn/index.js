@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsPasskeyAvailable } from 'Queries/passkeys';
 import { Button, FormScrollView, Screen, TextField } from 'UI/Components';
 import { Text } from 'UI/Primitives';
 import { Hero } from './Hero';
 import { LegalNotice } from './LegalNotice';
+import { PasskeySignIn } from './PasskeySignIn';
 import { KEYBOARD_CLEARANCE, styles } from './styles';
 import { useSignInForm } from './useSignInForm';
 
@@ -14,6 +16,7 @@ export function SignInScreen() {
     const { t } = useTranslation();
     const { top, bottom } = useSafeAreaInsets();
     const { email, setEmail, error, isPending, submit } = useSignInForm();
+    const isPasskeyAvailable = useIsPasskeyAvailable();
 
     return (
         <Screen hasTopInset={false}>
@@ -30,7 +33,8 @@ export function SignInScreen() {
                     {t('signIn.tagline')}
                 </Text>
                 <View style={styles.form}>
-                    <TextField
+                    {isPasskeyAvailable ? <PasskeySignIn /> : null}
+<TextField
                         aria-label={t('signIn.email')}
                         placeholder={t('signIn.email')}
                         icon={LetterIcon}
@@ -44,7 +48,7 @@ export function SignInScreen() {
                         autoCorrect={false}
                         enterKeyHint='send'
                     />
-                    <Button label={t('signIn.requestCode')} isLoading={isPending} onPress={submit} />
+                    <Button variant={isPasskeyAvailable ? 'outline' : 'primary'} label={t('signIn.requestCode')} isLoading={isPending} onPress={submit} />
                 </View>
                 <LegalNotice />
             </FormScrollView>

@@ -8,8 +8,8 @@ export const KEYBOARD_CLEARANCE = 124;
 export const styles = StyleSheet.create({
     wordmark: { marginTop: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xs },
     form: { gap: spacing.cardGap, marginVertical: spacing.xxl },
-    notice: { flexDirection: 'row', gap: spacing.cardGap },
-    noticeText: { flex: 1 },
+    separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.xs },
+    separatorLine: { flex: 1 },
     links: {
         flexDirection: 'row',
         flexWrap: 'wrap',
