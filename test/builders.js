@@ -42,6 +42,7 @@ export function buildServerConfig() {
     return {
         terms_url: 'https://example.com/terms',
         privacy_url: 'https://example.com/privacy',
+        is_passkey_available: true,
         support_email: 'support@example.com',
         unofficial_notice:
             "Offangle is an unofficial app. It isn't endorsed by or affiliated with the game's publisher."

@@ -13,7 +13,7 @@ import { UserCircleIcon } from '@solar-icons/react-native/outline/user-circle';
 import { UsersGroupRoundedIcon } from '@solar-icons/react-native/outline/users-group-rounded';
 import { useTranslation } from 'react-i18next';
 
-import { CallBar, TabBar } from 'UI/Overlays';
+import { CallBar, PasskeyOffer, TabBar } from 'UI/Overlays';
 import { Icon } from 'UI/Primitives';
 
 import { getScreen } from './screens';
@@ -44,6 +44,7 @@ const TABS = [
 function renderTabBar(props) {
     return (
         <>
+            <PasskeyOffer />
             <CallBar />
             <TabBar {...props} />
         </>

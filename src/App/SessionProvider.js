@@ -1,6 +1,6 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { ApiContext } from 'Api/ApiContext';
 import { isTransientError } from 'Api/ApiError';
@@ -16,6 +16,11 @@ export function SessionProvider({ children }) {
     const { tokenStore } = useServices();
     // Undefined until the keychain answers.
     const [token, setToken] = useState();
+    const [isRestored, setIsRestored] = useState(true);
+    const changeToken = useCallback((newToken) => {
+        setToken(newToken);
+        setIsRestored(false);
+    }, []);
 
     useEffect(() => {
         // An unreadable keychain entry leaves signing in as the only way forward.
@@ -26,14 +31,14 @@ export function SessionProvider({ children }) {
         return null;
     }
     return (
-        <SessionScope key={token} token={token} onTokenChange={setToken}>
+        <SessionScope key={token} token={token} isRestored={isRestored} onTokenChange={changeToken}>
             {children}
         </SessionScope>
     );
 }
 
 /** Keyed by the token, so that nothing in memory passes from one user to the next. */
-function SessionScope({ token, onTokenChange, children }) {
+function SessionScope({ token, isRestored, onTokenChange, children }) {
     const { config, tokenStore } = useServices();
     const [cache] = useState(createSessionCache);
 
@@ -62,10 +67,15 @@ function SessionScope({ token, onTokenChange, children }) {
         }
 
         return {
-            session: { isSignedIn: token !== null, startSession: replaceToken, endSession: () => replaceToken(null) },
+            session: {
+                isSignedIn: token !== null,
+                isRestored,
+                startSession: replaceToken,
+                endSession: () => replaceToken(null)
+            },
             api: createApi({ baseUrl: config.apiUrl, token, onError: handleError })
         };
-    }, [cache, config, onTokenChange, token, tokenStore]);
+    }, [cache, config, isRestored, onTokenChange, token, tokenStore]);
 
     useEffect(() => cache.close, [cache]);
 

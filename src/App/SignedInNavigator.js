@@ -34,6 +34,7 @@ function UserNavigator({ hasProfile }) {
             <NavigationRoot key='onboarding'>
                 <Stack.Navigator screenOptions={STACK_OPTIONS}>
                     <Stack.Screen name='CreateProfile' component={getScreen('CreateProfile')} />
+                    <Stack.Screen name='DeleteAccount' component={getScreen('DeleteAccount')} />
                 </Stack.Navigator>
             </NavigationRoot>
         );

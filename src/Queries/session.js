@@ -10,7 +10,8 @@ import { deleteStoredValues } from './storedValues';
 export const SessionContext = createContext(null);
 
 /**
- * @returns {{ isSignedIn: boolean, startSession: (token: string) => Promise<void>, endSession: () => Promise<void> }}
+ * @returns {{ isSignedIn: boolean, isRestored: boolean, startSession: (token: string) => Promise<void>,
+ *     endSession: () => Promise<void> }} `isRestored` is true for the session that the keychain held at launch.
  *     Starting or ending a session remounts every screen with an empty cache.
  */
 export function useSession() {

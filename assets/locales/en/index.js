@@ -1,3 +1,4 @@
+import aboutStrings from './about.json';
 import appStrings from './app.json';
 import chatsStrings from './chats.json';
 import commentsStrings from './comments.json';
@@ -7,6 +8,7 @@ import conversationStrings from './conversation.json';
 import countryFieldStrings from './countryField.json';
 import createProfileStrings from './createProfile.json';
 import createRoomStrings from './createRoom.json';
+import deleteAccountStrings from './deleteAccount.json';
 import deviceStrings from './device.json';
 import duoListingRowStrings from './duoListingRow.json';
 import editProfileStrings from './editProfile.json';
@@ -25,6 +27,7 @@ import mediaStrings from './media.json';
 import notificationSettingsStrings from './notificationSettings.json';
 import notificationsStrings from './notifications.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
+import passkeysStrings from './passkeys.json';
 import playerRowStrings from './playerRow.json';
 import postDetailStrings from './postDetail.json';
 import postsStrings from './posts.json';
@@ -34,6 +37,7 @@ import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
 import roomStrings from './room.json';
 import roomsStrings from './rooms.json';
+import settingsStrings from './settings.json';
 import signInStrings from './signIn.json';
 import statTileStrings from './statTile.json';
 import statsStrings from './stats.json';
@@ -46,6 +50,7 @@ import voiceStrings from './voice.json';
 import wishlistStrings from './wishlist.json';
 
 export default {
+    about: aboutStrings,
     app: appStrings,
     chats: chatsStrings,
     comments: commentsStrings,
@@ -55,6 +60,7 @@ export default {
     countryField: countryFieldStrings,
     createProfile: createProfileStrings,
     createRoom: createRoomStrings,
+    deleteAccount: deleteAccountStrings,
     device: deviceStrings,
     duoListingRow: duoListingRowStrings,
     editProfile: editProfileStrings,
@@ -73,6 +79,7 @@ export default {
     notificationSettings: notificationSettingsStrings,
     notifications: notificationsStrings,
     onboardingHeader: onboardingHeaderStrings,
+    passkeys: passkeysStrings,
     playerRow: playerRowStrings,
     postDetail: postDetailStrings,
     posts: postsStrings,
@@ -82,6 +89,7 @@ export default {
     rankSummaryCard: rankSummaryCardStrings,
     room: roomStrings,
     rooms: roomsStrings,
+    settings: settingsStrings,
     signIn: signInStrings,
     statTile: statTileStrings,
     stats: statsStrings,

@@ -279,6 +279,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_notification_opt_outs")),
     )
     op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
         "posts",
         sa.Column("media", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False),
         sa.Column("lfg", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
@@ -924,6 +939,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_author_id_created_at_id"), table_name="posts", postgresql_include=["state"])
     op.drop_table("posts")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
     op.drop_table("notification_opt_outs")
     op.drop_index(
         "ix_media_removable", table_name="media", postgresql_where=sa.text("state IN ('unattached', 'released')")

@@ -1,9 +1,13 @@
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+
+# Lowercase, without a scheme, port or path.
+DomainName = Annotated[str, Field(pattern=r"^[a-z0-9-]+(\.[a-z0-9-]+)*$")]
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^[0-9A-Fa-f]{2}(:?[0-9A-Fa-f]{2}){31}$")]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -38,10 +42,10 @@ class Settings(DatabaseSettings):
     consent_redirect_uris: list[str] = ["offangle://link"]
     media_storage_url: str = "data/media"
 
-    passkey_domain: str | None = None
+    passkey_domain: DomainName | None = None
     passkey_extra_origins: list[str] = []
     apple_app_id: str | None = None
     android_package_name: str = "app.offangle"
-    android_certificate_fingerprints: list[str] = []
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
 
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"

@@ -1,3 +1,4 @@
 export * from './CallBar';
 export * from './NotificationListener';
+export * from './PasskeyOffer';
 export * from './TabBar';

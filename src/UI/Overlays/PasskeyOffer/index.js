@@ -32,7 +32,13 @@ export function PasskeyOffer() {
                     </View>
                 </View>
                 <View style={styles.row}>
-                    <Button variant='tonal' isCompact label={t('passkeys.offer.dismiss')} onPress={dismiss} style={styles.column} />
+                    <Button
+                        variant='tonal'
+                        isCompact
+                        label={t('passkeys.offer.dismiss')}
+                        onPress={dismiss}
+                        style={styles.column}
+                    />
                     <AddPasskeyButton isCompact onAdded={dismiss} style={styles.column} />
                 </View>
             </Card>

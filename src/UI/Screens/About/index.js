@@ -26,7 +26,13 @@ function LinkRow({ url, ...rowProps }) {
     const openUrl = useOpenExternalUrl();
 
     return (
-        <ListRow role='link' hasChevron={false} trailing={<Icon icon={ArrowRightUpIcon} size={18} color='textMuted' />} onPress={() => openUrl(url)} {...rowProps} />
+        <ListRow
+            role='link'
+            hasChevron={false}
+            trailing={<Icon icon={ArrowRightUpIcon} size={18} color='textMuted' />}
+            onPress={() => openUrl(url)}
+            {...rowProps}
+        />
     );
 }
 
@@ -35,7 +41,12 @@ function OperatorLinks({ config }) {
 
     return (
         <ListGroup>
-            <LinkRow icon={LetterIcon} title={t('about.support')} subtitle={config.support_email} url={`mailto:${config.support_email}`} />
+            <LinkRow
+                icon={LetterIcon}
+                title={t('about.support')}
+                subtitle={config.support_email}
+                url={`mailto:${config.support_email}`}
+            />
             <LinkRow icon={DocumentTextIcon} title={t('about.terms')} url={config.terms_url} />
             <LinkRow icon={ShieldCheckIcon} title={t('about.privacy')} url={config.privacy_url} />
         </ListGroup>
@@ -70,7 +81,13 @@ export function AboutScreen() {
                 <SectionTitle title={t('about.creditsTitle')} style={styles.section} />
                 <ListGroup>
                     {CREDITS.map(({ name, icon, url }) => (
-                        <LinkRow key={name} icon={icon} title={t(`about.credits.${name}.title`)} subtitle={t(`about.credits.${name}.subtitle`)} url={url} />
+                        <LinkRow
+                            key={name}
+                            icon={icon}
+                            title={t(`about.credits.${name}.title`)}
+                            subtitle={t(`about.credits.${name}.subtitle`)}
+                            url={url}
+                        />
                     ))}
                 </ListGroup>
             </ScreenScrollView>

@@ -29,7 +29,14 @@ export function DeletionSheet({ onClose }) {
             error={error && getErrorMessage(error)}
             onConfirm={mutate}
         >
-            <TextField label={t('deleteAccount.confirmLabel', { word })} value={typedWord} onChangeText={setTypedWord} autoCapitalize='characters' autoCorrect={false} enterKeyHint='done' />
+            <TextField
+                label={t('deleteAccount.confirmLabel', { word })}
+                value={typedWord}
+                onChangeText={setTypedWord}
+                autoCapitalize='characters'
+                autoCorrect={false}
+                enterKeyHint='done'
+            />
         </ConfirmSheet>
     );
 }

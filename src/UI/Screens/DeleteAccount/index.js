@@ -35,7 +35,14 @@ export function DeleteAccountScreen() {
             <ScreenHeader title={t('deleteAccount.title')} />
             <OfflineBanner message={t('deleteAccount.offline')} />
             <FormScrollView
-                footer={<Button variant='destructive' label={t('deleteAccount.submit')} disabled={!isOnline} onPress={() => setIsConfirming(true)} />}
+                footer={
+                    <Button
+                        variant='destructive'
+                        label={t('deleteAccount.submit')}
+                        disabled={!isOnline}
+                        onPress={() => setIsConfirming(true)}
+                    />
+                }
             >
                 <View style={styles.titles}>
                     <Text role='heading' variant='title'>
@@ -45,10 +52,18 @@ export function DeleteAccountScreen() {
                 </View>
                 <ListGroup>
                     {Object.entries(REMOVAL_ICONS).map(([name, icon]) => (
-                        <ListRow key={name} icon={icon} title={t(`deleteAccount.removals.${name}.title`)} subtitle={t(`deleteAccount.removals.${name}.subtitle`)} />
+                        <ListRow
+                            key={name}
+                            icon={icon}
+                            title={t(`deleteAccount.removals.${name}.title`)}
+                            subtitle={t(`deleteAccount.removals.${name}.subtitle`)}
+                        />
                     ))}
                 </ListGroup>
-                <StatusBanner title={t('deleteAccount.subscriptionTitle')} message={t('deleteAccount.subscriptionMessage')} />
+                <StatusBanner
+                    title={t('deleteAccount.subscriptionTitle')}
+                    message={t('deleteAccount.subscriptionMessage')}
+                />
             </FormScrollView>
             {isConfirming ? <DeletionSheet onClose={() => setIsConfirming(false)} /> : null}
         </Screen>

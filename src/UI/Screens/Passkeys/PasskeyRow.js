@@ -17,7 +17,9 @@ export function PasskeyRow({ passkey }) {
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const [openSheet, setOpenSheet] = useState(null);
     const closeSheet = () => setOpenSheet(null);
-    const lastUse = passkey.last_used_at ? t('passkeys.lastUsed', { age: formatLongAge(passkey.last_used_at) }) : t('passkeys.neverUsed');
+    const lastUse = passkey.last_used_at
+        ? t('passkeys.lastUsed', { age: formatLongAge(passkey.last_used_at) })
+        : t('passkeys.neverUsed');
 
     return (
         <>
@@ -27,7 +29,12 @@ export function PasskeyRow({ passkey }) {
                 title={passkey.name}
                 subtitle={`${t('passkeys.addedOn', { date: formatDate(passkey.created_at) })}\n${lastUse}`}
                 trailing={
-                    <IconButton icon={MenuDotsIcon} label={t('passkeys.options', { name: passkey.name })} disabled={!isOnline} onPress={() => setIsMenuOpen(true)} />
+                    <IconButton
+                        icon={MenuDotsIcon}
+                        label={t('passkeys.options', { name: passkey.name })}
+                        disabled={!isOnline}
+                        onPress={() => setIsMenuOpen(true)}
+                    />
                 }
             />
             <ActionSheet
@@ -36,7 +43,12 @@ export function PasskeyRow({ passkey }) {
                 title={passkey.name}
                 actions={[
                     { icon: PenIcon, label: t('passkeys.rename'), onPress: () => setOpenSheet('rename') },
-                    { icon: TrashBinTrashIcon, label: t('passkeys.remove'), isDestructive: true, onPress: () => setOpenSheet('remove') }
+                    {
+                        icon: TrashBinTrashIcon,
+                        label: t('passkeys.remove'),
+                        isDestructive: true,
+                        onPress: () => setOpenSheet('remove')
+                    }
                 ]}
             />
             {openSheet === 'rename' ? <RenamePasskeySheet passkey={passkey} onClose={closeSheet} /> : null}

@@ -11,7 +11,10 @@ import { buildMaxLengthTest } from 'Utils/text';
 
 const MAX_NAME_LENGTH = 40;
 const NAME_SCHEMA = object({
-    name: string().trim().required('passkeys.nameRequired').test(buildMaxLengthTest(MAX_NAME_LENGTH, 'passkeys.nameTooLong'))
+    name: string()
+        .trim()
+        .required('passkeys.nameRequired')
+        .test(buildMaxLengthTest(MAX_NAME_LENGTH, 'passkeys.nameTooLong'))
 });
 
 /** @param {SheetProps} props */

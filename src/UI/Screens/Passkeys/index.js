@@ -12,10 +12,22 @@ function NoPasskeysState() {
     const { t } = useTranslation();
 
     if (!useIsPasskeyAvailable()) {
-        return <EmptyState icon={KeyIcon} iconColor='textMuted' title={t('passkeys.unavailableTitle')} message={t('passkeys.unavailableMessage')} />;
+        return (
+            <EmptyState
+                icon={KeyIcon}
+                iconColor='textMuted'
+                title={t('passkeys.unavailableTitle')}
+                message={t('passkeys.unavailableMessage')}
+            />
+        );
     }
     return (
-        <EmptyState icon={KeyIcon} iconColor='cyan' title={t('passkeys.emptyTitle')} message={t('passkeys.introduction')}>
+        <EmptyState
+            icon={KeyIcon}
+            iconColor='cyan'
+            title={t('passkeys.emptyTitle')}
+            message={t('passkeys.introduction')}
+        >
             <AddPasskeyButton style={styles.firstPasskeyButton} />
             <PrivacyNote text={t('passkeys.privacy')} />
         </EmptyState>

@@ -14,7 +14,12 @@ export function SignOutRow() {
 
     return (
         <>
-            <ListRow icon={Logout2Icon} title={t('app.signOut')} hasChevron={false} onPress={() => setIsConfirming(true)} />
+            <ListRow
+                icon={Logout2Icon}
+                title={t('app.signOut')}
+                hasChevron={false}
+                onPress={() => setIsConfirming(true)}
+            />
             <ConfirmSheet
                 isOpen={isConfirming}
                 onClose={() => setIsConfirming(false)}

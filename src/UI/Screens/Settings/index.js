@@ -29,29 +29,64 @@ export function SettingsScreen() {
 
                 <SectionTitle title={t('settings.groups.account')} style={styles.section} />
                 <ListGroup>
-                    <ListRow leading={<Avatar user={profile} />} title={profile.handle} subtitle={email} accessibilityHint={t('settings.editProfile')} onPress={() => navigate('EditProfile')} />
+                    <ListRow
+                        leading={<Avatar user={profile} />}
+                        title={profile.handle}
+                        subtitle={email}
+                        accessibilityHint={t('settings.editProfile')}
+                        onPress={() => navigate('EditProfile')}
+                    />
                     <GameAccountsRow />
-                    <ListRow icon={KeyIcon} title={t('passkeys.title')} subtitle={t('settings.passkeysSubtitle')} onPress={() => navigate('Passkeys')} />
+                    <ListRow
+                        icon={KeyIcon}
+                        title={t('passkeys.title')}
+                        subtitle={t('settings.passkeysSubtitle')}
+                        onPress={() => navigate('Passkeys')}
+                    />
                 </ListGroup>
 
                 <SectionTitle title={t('settings.groups.privacy')} style={styles.section} />
                 <ListGroup>
-                    <ListRow icon={BellIcon} title={t('settings.notifications')} onPress={() => navigate('NotificationSettings')} />
+                    <ListRow
+                        icon={BellIcon}
+                        title={t('settings.notifications')}
+                        onPress={() => navigate('NotificationSettings')}
+                    />
                     <DuoListingRow />
-                    <ListRow icon={UserBlockIcon} title={t('settings.blockedUsers')} onPress={() => navigate('BlockedUsers')} />
+                    <ListRow
+                        icon={UserBlockIcon}
+                        title={t('settings.blockedUsers')}
+                        onPress={() => navigate('BlockedUsers')}
+                    />
                 </ListGroup>
 
                 <SectionTitle title={t('settings.groups.more')} style={styles.section} />
                 <ListGroup>
                     {role === 'moderator' ? (
-                        <ListRow icon={ShieldWarningIcon} iconColor='warning' title={t('settings.moderationQueue')} onPress={() => navigate('ModerationQueue')} />
+                        <ListRow
+                            icon={ShieldWarningIcon}
+                            iconColor='warning'
+                            title={t('settings.moderationQueue')}
+                            onPress={() => navigate('ModerationQueue')}
+                        />
                     ) : null}
-                    <ListRow icon={InfoCircleIcon} title={t('about.title')} subtitle={t('settings.aboutSubtitle')} onPress={() => navigate('About')} />
+                    <ListRow
+                        icon={InfoCircleIcon}
+                        title={t('about.title')}
+                        subtitle={t('settings.aboutSubtitle')}
+                        onPress={() => navigate('About')}
+                    />
                     <SignOutRow />
                 </ListGroup>
 
                 <ListGroup style={styles.section}>
-                    <ListRow icon={TrashBinTrashIcon} title={t('deleteAccount.title')} isDestructive hasChevron onPress={() => navigate('DeleteAccount')} />
+                    <ListRow
+                        icon={TrashBinTrashIcon}
+                        title={t('deleteAccount.title')}
+                        isDestructive
+                        hasChevron
+                        onPress={() => navigate('DeleteAccount')}
+                    />
                 </ListGroup>
             </ScreenScrollView>
         </Screen>

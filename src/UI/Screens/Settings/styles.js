@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from 'Assets/theme';
 
 export const styles = StyleSheet.create({
-section: { marginTop: spacing.sm }
+    section: { marginTop: spacing.sm }
 });

@@ -34,7 +34,7 @@ export function SignInScreen() {
                 </Text>
                 <View style={styles.form}>
                     {isPasskeyAvailable ? <PasskeySignIn /> : null}
-<TextField
+                    <TextField
                         aria-label={t('signIn.email')}
                         placeholder={t('signIn.email')}
                         icon={LetterIcon}
@@ -48,7 +48,12 @@ export function SignInScreen() {
                         autoCorrect={false}
                         enterKeyHint='send'
                     />
-                    <Button variant={isPasskeyAvailable ? 'outline' : 'primary'} label={t('signIn.requestCode')} isLoading={isPending} onPress={submit} />
+                    <Button
+                        variant={isPasskeyAvailable ? 'outline' : 'primary'}
+                        label={t('signIn.requestCode')}
+                        isLoading={isPending}
+                        onPress={submit}
+                    />
                 </View>
                 <LegalNotice />
             </FormScrollView>

@@ -26,6 +26,12 @@ export function AddPasskeyButton({ onAdded, ...buttonProps }) {
     });
 
     return (
-        <Button label={t('passkeys.add')} isLoading={isPending} disabled={!isOnline} onPress={() => mutate()} {...buttonProps} />
+        <Button
+            label={t('passkeys.add')}
+            isLoading={isPending}
+            disabled={!isOnline}
+            onPress={() => mutate()}
+            {...buttonProps}
+        />
     );
 }
