@@ -10,6 +10,7 @@ from fastapi.templating import Jinja2Templates
 from pydantic import AwareDatetime, ConfigDict
 from sqlalchemy import select
 
+from dev.billing import router as billing_routes
 from dev.database import delete_all_data
 from dev.game_accounts import router as game_accounts_router
 from dev.mail_inbox import ReceivedMail, list_received_mail
@@ -24,11 +25,16 @@ from offangle.core.schemas import Schema
 from offangle.users.models import User
 
 # Each returns the HTML of one fake's switches.
-PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [provider_routes.render_panel, push_routes.render_panel]
+PANEL_RENDERERS: list[Callable[[AppContext], Awaitable[str]]] = [
+    provider_routes.render_panel,
+    billing_routes.render_panel,
+    push_routes.render_panel,
+]
 
 router = APIRouter()
 router.include_router(provider_routes.router)
 router.include_router(game_accounts_router)
+router.include_router(billing_routes.router)
 router.include_router(push_routes.router)
 templates = Jinja2Templates(Path(__file__).parent / "templates")
 

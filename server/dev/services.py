@@ -1,3 +1,4 @@
+from dev.billing.fake import FakePurchaseVerifier
 from dev.provider.fake import FakeGameProvider
 from dev.push.fake import FakePushSender
 from dev.settings import DevelopmentEnvironment
@@ -13,5 +14,6 @@ def create_fake_services(environment: DevelopmentEnvironment) -> Services:
         job_queue=CeleryJobQueue(environment.redis_url),
         game_provider=FakeGameProvider(redis, SystemClock(), environment.api_url, environment.recordings_directory),
         push_sender=FakePushSender(redis),
+        purchase_verifier=FakePurchaseVerifier(redis),
         voice_relay=JanusRelay(environment.janus_url, environment.janus_api_secret),
     )

@@ -15,6 +15,7 @@ class Boost(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    purchase_id: Mapped[UUID | None] = mapped_column(ForeignKey("purchases.id"), unique=True)
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime] = mapped_column(index=True)
     # `starts_at` of the chain's first row. It gives the list position, so an extension does not move the player up.

@@ -1,0 +1,4 @@
+from offangle.billing.schemas import BillingChangedEvent
+from offangle.realtime.features import SocketFeature
+
+SOCKET_FEATURE = SocketFeature(events=[BillingChangedEvent])
