@@ -2,5 +2,6 @@
 import { createNativeServices } from 'Services/Native';
 
 import { registerApp } from 'App/registerApp';
+import { ProPromotion } from 'UI/Widgets';
 
-registerApp(createNativeServices());
+registerApp({ ...createNativeServices(), AdSlot: ProPromotion });

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useApi } from 'Api/ApiContext';
 import { useSocketEvent, useSocketResync } from 'Api/SocketContext';
@@ -63,18 +63,18 @@ export function useOpenPurchases() {
     ];
 }
 
-/** Returns a function that reloads what a purchase changes. It does not wait for a server that is unreachable. */
-function useInvalidateBilling() {
-    const queryClient = useQueryClient();
-    return useCallback(
-        ({ isServerReachable = true } = {}) => {
-            queryClient.invalidateQueries({ queryKey: PLAYERS_KEY });
-            const invalidate = (queryKey) => queryClient.invalidateQueries({ queryKey });
-            const refetches = [CURRENT_USER_KEY, BILLING_STATUS_KEY].map(invalidate);
-            return Promise.all([invalidate(UNSENT_PURCHASES_KEY), ...(isServerReachable ? refetches : [])]);
-        },
-        [queryClient]
-    );
+function invalidateEntitlements(queryClient) {
+    queryClient.invalidateQueries({ queryKey: PLAYERS_KEY });
+    return Promise.all([CURRENT_USER_KEY, BILLING_STATUS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** Waits for the server only if it has just answered, because a refetch stays paused while offline. */
+async function invalidateAfterSubmission(queryClient, isAcknowledged) {
+    const refetch = invalidateEntitlements(queryClient);
+    if (isAcknowledged) {
+        await refetch;
+    }
+    await queryClient.invalidateQueries({ queryKey: UNSENT_PURCHASES_KEY });
 }
 
 /** The mutation takes a product, and resolves to its Purchase, or to `{ status: 'cancelled' | 'unsent' }`. */
@@ -82,7 +82,7 @@ export function usePurchase() {
     const api = useApi();
     const { billing } = useServices();
     const userId = useCurrentUser().id;
-    const invalidateBilling = useInvalidateBilling();
+    const queryClient = useQueryClient();
 
     return useMutation({
         mutationFn: async (product) => {
@@ -95,7 +95,7 @@ export function usePurchase() {
         },
         // A retry would open the store's payment sheet again.
         retry: false,
-        onSettled: (result, error) => invalidateBilling({ isServerReachable: !error && result.status !== 'unsent' })
+        onSettled: (result, error) => invalidateAfterSubmission(queryClient, !error && result.status !== 'unsent')
     });
 }
 
@@ -107,7 +107,7 @@ export function useRestorePurchases() {
     const api = useApi();
     const { billing } = useServices();
     const userId = useCurrentUser().id;
-    const invalidateBilling = useInvalidateBilling();
+    const queryClient = useQueryClient();
 
     return useMutation({
         mutationFn: async () => {
@@ -120,7 +120,7 @@ export function useRestorePurchases() {
             return acceptedResults.map(({ value }) => value?.status ?? 'unsent');
         },
         retry: false,
-        onSettled: (statuses, error) => invalidateBilling({ isServerReachable: !error && !statuses.includes('unsent') })
+        onSettled: (statuses, error) => invalidateAfterSubmission(queryClient, !error && !statuses.includes('unsent'))
     });
 }
 
@@ -129,13 +129,13 @@ function useResubmitPurchases({ onUpdate, onError }) {
     const userId = useCurrentUser().id;
     const isOnline = useIsOnline();
     const shouldResubmit = useUnsentPurchases().length > 0 && isOnline;
-    const invalidateBilling = useInvalidateBilling();
+    const queryClient = useQueryClient();
 
     const resubmit = useEffectEvent(async () => {
         for (const storePurchase of await listUnsentPurchases(userId)) {
             await submitPurchase(api, userId, storePurchase).then((purchase) => purchase && onUpdate(purchase), onError);
         }
-        await invalidateBilling();
+        await invalidateAfterSubmission(queryClient, true);
     });
 
     useEffect(() => {
@@ -170,12 +170,12 @@ function useRefetchOnProExpiry() {
  * @param {(error: Error) => void} listeners.onError The server refused a receipt that had been waiting.
  */
 export function useBillingEvents({ onUpdate, onError }) {
-    const invalidateBilling = useInvalidateBilling();
+    const queryClient = useQueryClient();
     useResubmitPurchases({ onUpdate, onError });
     useRefetchOnProExpiry();
-    useSocketResync(() => invalidateBilling());
+    useSocketResync(() => invalidateEntitlements(queryClient));
     useSocketEvent('billing_changed', (event) => {
-        invalidateBilling();
+        invalidateEntitlements(queryClient);
         event.updated_purchases.forEach((purchase) => onUpdate(purchase));
     });
 }

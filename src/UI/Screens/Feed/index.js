@@ -10,11 +10,17 @@ import { useGameAccounts } from 'Queries/gameAccounts';
 import { useFeed, useLastPublishedPostId } from 'Queries/posts';
 import { Button, ListRow, Screen, SegmentedControl } from 'UI/Components';
 import { Card } from 'UI/Primitives';
-import { HomeHeader, OfflineBanner, PostList } from 'UI/Widgets';
+import { Ad, HomeHeader, OfflineBanner, PostList } from 'UI/Widgets';
 import { EmptyFeed } from './EmptyFeed';
 import { styles } from './styles';
 
 const FEEDS = ['latest', 'following'];
+const FIRST_AD_POST_INDEX = 1;
+const POSTS_PER_AD = 6;
+
+function renderAd(postIndex) {
+    return postIndex % POSTS_PER_AD === FIRST_AD_POST_INDEX ? <Ad placement='feed' style={styles.ad} /> : null;
+}
 
 export function FeedScreen() {
     const { t } = useTranslation();
@@ -59,6 +65,7 @@ export function FeedScreen() {
                 key={feed}
                 ref={listRef}
                 posts={posts}
+                renderAfterPost={renderAd}
                 header={
                     needsAccount && posts.items.length > 0 ? (
                         <Card padding={0} style={styles.linkPrompt}>

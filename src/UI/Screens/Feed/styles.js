@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
         paddingBottom: spacing.md
     },
     filter: { flex: 1, maxWidth: 256 },
+    ad: { marginTop: spacing.cardGap },
     linkPrompt: { marginBottom: spacing.cardGap }
 });

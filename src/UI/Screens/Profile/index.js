@@ -11,7 +11,7 @@ import { usePlayerProfile } from 'Queries/profiles';
 import { PERSISTED } from 'Queries/queryClient';
 import { EmptyState, IconButton, ListRow } from 'UI/Components';
 import { Card } from 'UI/Primitives';
-import { HomeActions, PlayerStats, ProfileView } from 'UI/Widgets';
+import { BoostCard, HomeActions, PlayerStats, ProfileView } from 'UI/Widgets';
 import { formatAccountName } from 'Utils/gameAccounts';
 
 export function ProfileScreen({ navigation }) {
@@ -60,6 +60,7 @@ export function ProfileScreen({ navigation }) {
             }
         >
             {accountNames?.length === 0 ? null : <PlayerStats userId={profile.id} />}
+            <BoostCard onPress={() => navigation.navigate('Pro', { reason: 'boost' })} />
             <Card padding={0}>
                 <ListRow
                     icon={GamepadIcon}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { spacing } from 'Assets/theme';
 import { PagedList } from 'UI/Components';
-import { AccountNotices, OfflineBanner, QueryFallback, RankAndKeyStatsSkeleton } from 'UI/Widgets';
+import { AccountNotices, Ad, OfflineBanner, QueryFallback, RankAndKeyStatsSkeleton } from 'UI/Widgets';
 import { EmptyHistory, EmptyQueue } from './EmptyStates';
 import { MatchListTitle } from './MatchListTitle';
 import { MatchRow } from './MatchRow';
@@ -63,6 +63,7 @@ export function AccountStats({ account }) {
                                 navigation.navigate('StatsBreakdown', { accountId: account.id, filter })
                             }
                         />
+                        <Ad placement='stats' />
                         <MatchListTitle stats={stats} queue={filter.queue} />
                     </QueryFallback>
                 </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from 'UI/Components';
 import { Text } from 'UI/Primitives';
-import { RelativeTime } from 'UI/Widgets';
+import { Ad, RelativeTime } from 'UI/Widgets';
 import { isSectionActive } from 'Utils/store';
 import { formatLongAge } from 'Utils/time';
 import { DailyOffers } from './DailyOffers';
@@ -66,6 +66,7 @@ export function Storefront({ store, refresh, sharing, onExpire }) {
                     onShare={() => sharing.openMenu(shareContent)}
                 />
             )}
+            <Ad placement='store' />
             <StoreLinks onShare={() => sharing.openMenu(shareContent)} />
             <RelativeTime
                 date={store.fetched_at}

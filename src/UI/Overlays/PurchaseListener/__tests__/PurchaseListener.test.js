@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createNetworkError } from 'Api/ApiError';
+import { listUnsentPurchases, submitPurchase } from 'Queries/receipts';
+import { buildCurrentUser } from 'Test/builders';
+import { renderScreen } from 'Test/renderScreen';
+import { Ad, ProPromotion } from 'UI/Widgets';
+import { PurchaseListener } from '..';
+
+function ListenerWithAd() {
+    return (
+        <>
+            <PurchaseListener />
+            <Ad placement='store' />
+        </>
+    );
+}
+
+it('sends a receipt that an earlier launch could not, for the signed-in user only', async () => {
+    const unreachableApi = { post: () => Promise.reject(createNetworkError('offline')) };
+    await submitPurchase(unreachableApi, 'user-1', { product: 'boost_24h', receipt: 'own' });
+    await submitPurchase(unreachableApi, 'user-2', { product: 'pro_year', receipt: 'other' });
+
+    const { server } = await renderScreen(PurchaseListener, {
+        routes: { 'POST /purchases': { product: 'boost_24h', status: 'paid' } }
+    });
+
+    expect(await screen.findByText('Boost purchased.')).toBeOnTheScreen();
+    expect(server.getRequests('POST /purchases').map(({ body }) => body)).toEqual([{ receipt: 'own' }]);
+    expect(await listUnsentPurchases('user-1')).toEqual([]);
+});
+
+it('removes the ad when a pending payment for Pro settles', async () => {
+    const { server, socket } = await renderScreen(ListenerWithAd, { services: { AdSlot: ProPromotion } });
+    await screen.findByLabelText('Ad from Offangle Pro: Check up to 5 stores');
+    server.routes['GET /me'] = buildCurrentUser({ is_pro: true, pro_until: '2099-01-01T00:00:00Z' });
+
+    await socket.emit({ type: 'billing_changed', updated_purchases: [{ product: 'pro_year', status: 'paid' }] });
+
+    await waitFor(() => expect(screen.queryByText('Ad')).toBeNull());
+    expect(screen.getByText('Welcome to Offangle Pro.')).toBeOnTheScreen();
+});
