@@ -13,7 +13,11 @@ test('pro purchase', async ({ api, createPlayer, openApp }) => {
     await saveScreenshot(page, 'pro_purchase_narrow');
     await page.setViewportSize({ width: 390, height: 844 });
 
-    const titles = { cancelled: 'Purchase cancelled', failed: 'didn’t go through', pending: 'Waiting for your payment' };
+    const titles = {
+        cancelled: 'Purchase cancelled',
+        failed: 'didn’t go through',
+        pending: 'Waiting for your payment'
+    };
     for (const [outcome, title] of Object.entries(titles)) {
         await setCheckoutOutcome(api, outcome);
         await clickButton(page, BUY_YEARLY);

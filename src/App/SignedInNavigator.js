@@ -5,7 +5,7 @@ import { CallProvider } from 'Queries/call';
 import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
 import { useRoomEvents } from 'Queries/roomEvents';
-import { NotificationListener } from 'UI/Overlays';
+import { NotificationListener, PurchaseListener } from 'UI/Overlays';
 import { useErrorToast } from 'UI/Widgets';
 
 import { HomeTabs } from './HomeTabs';
@@ -61,6 +61,7 @@ function MainNavigator({ initialState }) {
                 ))}
             </Stack.Navigator>
             <NotificationListener />
+            <PurchaseListener />
         </NavigationRoot>
     );
 }

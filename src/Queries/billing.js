@@ -65,7 +65,9 @@ export function useOpenPurchases() {
 
 function invalidateEntitlements(queryClient) {
     queryClient.invalidateQueries({ queryKey: PLAYERS_KEY });
-    return Promise.all([CURRENT_USER_KEY, BILLING_STATUS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    return Promise.all(
+        [CURRENT_USER_KEY, BILLING_STATUS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))
+    );
 }
 
 /** Waits for the server only if it has just answered, because a refetch stays paused while offline. */
@@ -133,7 +135,10 @@ function useResubmitPurchases({ onUpdate, onError }) {
 
     const resubmit = useEffectEvent(async () => {
         for (const storePurchase of await listUnsentPurchases(userId)) {
-            await submitPurchase(api, userId, storePurchase).then((purchase) => purchase && onUpdate(purchase), onError);
+            await submitPurchase(api, userId, storePurchase).then(
+                (purchase) => purchase && onUpdate(purchase),
+                onError
+            );
         }
         await invalidateAfterSubmission(queryClient, true);
     });

@@ -129,6 +129,7 @@
  * @property {Product} product
  * @property {string} displayPrice Localized by the store.
  * @property {number} price In major units of the store's currency.
+ * @property {string} currencyCode ISO 4217.
  *
  * @typedef {object} StorePurchase
  * @property {Product} product
@@ -153,6 +154,8 @@
  */
 
 /**
+ * An AdSlot labels its content as an ad.
+ *
  * @typedef {object} AdSlotProps
  * @property {'feed' | 'store' | 'stats'} placement
  * @property {() => void} onOpenPro Opens the Pro purchase screen.

@@ -1,5 +1,7 @@
 import aboutStrings from './about.json';
+import adsStrings from './ads.json';
 import appStrings from './app.json';
+import boostStrings from './boost.json';
 import chatsStrings from './chats.json';
 import commentsStrings from './comments.json';
 import composerStrings from './composer.json';
@@ -31,6 +33,7 @@ import passkeysStrings from './passkeys.json';
 import playerRowStrings from './playerRow.json';
 import postDetailStrings from './postDetail.json';
 import postsStrings from './posts.json';
+import proStrings from './pro.json';
 import profileStrings from './profile.json';
 import profileFormStrings from './profileForm.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
@@ -51,7 +54,9 @@ import wishlistStrings from './wishlist.json';
 
 export default {
     about: aboutStrings,
+    ads: adsStrings,
     app: appStrings,
+    boost: boostStrings,
     chats: chatsStrings,
     comments: commentsStrings,
     composer: composerStrings,
@@ -83,6 +88,7 @@ export default {
     playerRow: playerRowStrings,
     postDetail: postDetailStrings,
     posts: postsStrings,
+    pro: proStrings,
     profile: profileStrings,
     profileForm: profileFormStrings,
     rankRangeSlider: rankRangeSliderStrings,

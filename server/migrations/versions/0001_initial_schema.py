@@ -131,19 +131,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
-        "boosts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("chain_started_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("ends_at - starts_at <= interval '24 hours'", name=op.f("ck_boosts_lasts_at_most_24_hours")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_boosts_user_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_boosts")),
-    )
-    op.create_index(op.f("ix_boosts_ends_at"), "boosts", ["ends_at"], unique=False)
-    op.create_index(op.f("ix_boosts_user_id"), "boosts", ["user_id"], unique=False)
-    op.create_table(
         "consent_requests",
         sa.Column("state_digest", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -330,6 +317,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("receipt", sa.Text(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum("pro_month", "pro_year", "boost_24h", name="product", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "failed", "paid", "refunded", name="purchasestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("granted_from", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("granted_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_purchases_transaction_id")),
+    )
+    op.create_index(
+        op.f("ix_purchases_next_check_at"),
+        "purchases",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("user_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "sessions",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -376,6 +395,22 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("account_id", "act_id", name=op.f("pk_account_acts")),
     )
+    op.create_table(
+        "boosts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chain_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ends_at - starts_at <= interval '24 hours'", name=op.f("ck_boosts_lasts_at_most_24_hours")),
+        sa.ForeignKeyConstraint(["purchase_id"], ["purchases.id"], name=op.f("fk_boosts_purchase_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_boosts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_boosts")),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_boosts_purchase_id")),
+    )
+    op.create_index(op.f("ix_boosts_ends_at"), "boosts", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_boosts_user_id"), "boosts", ["user_id"], unique=False)
     op.create_table(
         "comments",
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -929,6 +964,9 @@ def downgrade() -> None:
     op.drop_table("conversation_members")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
+    op.drop_index(op.f("ix_boosts_user_id"), table_name="boosts")
+    op.drop_index(op.f("ix_boosts_ends_at"), table_name="boosts")
+    op.drop_table("boosts")
     op.drop_table("account_acts")
     op.drop_index(op.f("ix_wishlist_schedules_next_check_at"), table_name="wishlist_schedules")
     op.drop_table("wishlist_schedules")
@@ -936,6 +974,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(
+        op.f("ix_purchases_next_check_at"), table_name="purchases", postgresql_where=sa.text("user_id IS NOT NULL")
+    )
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_author_id_created_at_id"), table_name="posts", postgresql_include=["state"])
     op.drop_table("posts")
@@ -957,9 +1000,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_consent_requests_user_id"), table_name="consent_requests")
     op.drop_index(op.f("ix_consent_requests_expires_at"), table_name="consent_requests")
     op.drop_table("consent_requests")
-    op.drop_index(op.f("ix_boosts_user_id"), table_name="boosts")
-    op.drop_index(op.f("ix_boosts_ends_at"), table_name="boosts")
-    op.drop_table("boosts")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index("uq_users_handle_lowercase", table_name="users")

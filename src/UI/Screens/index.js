@@ -22,6 +22,7 @@ export * from './Notifications';
 export * from './Passkeys';
 export * from './PlayerProfile';
 export * from './PostDetail';
+export * from './Pro';
 export * from './Profile';
 export * from './Room';
 export * from './Rooms';

@@ -24,7 +24,12 @@ function LegalLinks() {
                     onPress={() => Linking.openURL(url).catch(showErrorToast)}
                     style={styles.link}
                 >
-                    <Text variant='caption' weight='semiBold' color='link' maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
+                    <Text
+                        variant='caption'
+                        weight='semiBold'
+                        color='link'
+                        maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+                    >
                         {t(`pro.${name}`)}
                     </Text>
                 </Touchable>

@@ -9,7 +9,9 @@ import { styles } from './styles';
 const MONTHS_PER_YEAR = 12;
 
 function formatMonthlyPrice({ price, currencyCode }) {
-    return new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(price / MONTHS_PER_YEAR);
+    return new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(
+        price / MONTHS_PER_YEAR
+    );
 }
 
 /** Rounded down, so that the badge never promises more than the plan saves. */
@@ -38,7 +40,11 @@ function PlanCard({ plan, monthlyPlan, isSelected, onPress }) {
                     <Text variant='strong' style={styles.planName}>
                         {name}
                     </Text>
-                    {isSelected ? <Icon icon={CheckCircleIcon} size={22} color='cyan' /> : <View style={styles.radio} />}
+                    {isSelected ? (
+                        <Icon icon={CheckCircleIcon} size={22} color='cyan' />
+                    ) : (
+                        <View style={styles.radio} />
+                    )}
                 </View>
                 <Text variant='title' numberOfLines={1} adjustsFontSizeToFit>
                     {plan.displayPrice}

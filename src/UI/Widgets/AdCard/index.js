@@ -34,7 +34,7 @@ export function AdCard({ icon, gradient, title, sponsor, onOpenPro }) {
                     </Text>
                 </View>
             </View>
-            <Touchable onPress={() => onOpenPro()} style={styles.action}>
+            <Touchable role='button' onPress={() => onOpenPro()} style={styles.action}>
                 <Text variant='caption' color='link' align='right'>
                     {t('ads.remove')}
                 </Text>

@@ -16,18 +16,22 @@ const getPostType = (post) => [post.media.length, Boolean(post.lfg), Boolean(pos
  * @param {ReturnType<typeof import('Queries/posts').useFeed>} props.posts
  * @param {import('react').ReactElement} props.empty Shown when the list has loaded and has no posts.
  * @param {boolean} [props.isCompact] Smaller loading and error states, for a list under a tall header.
+ * @param {(postIndex: number) => import('react').ReactNode} [props.renderAfterPost] Must keep its identity.
  */
-export function PostList({ posts, empty, isCompact, ...listProps }) {
+export function PostList({ posts, empty, isCompact, renderAfterPost, ...listProps }) {
     const navigation = useNavigation();
     const { openMenu, menu } = usePostMenu();
     const [commentedPost, setCommentedPost] = useState(null);
 
     const openPost = useCallback((post) => navigation.navigate('PostDetail', { postId: post.id }), [navigation]);
     const renderPost = useCallback(
-        ({ item }) => (
-            <PostCard post={item} onOpen={openPost} onOpenComments={setCommentedPost} onOpenMenu={openMenu} />
+        ({ item, index }) => (
+            <>
+                <PostCard post={item} onOpen={openPost} onOpenComments={setCommentedPost} onOpenMenu={openMenu} />
+                {renderAfterPost?.(index)}
+            </>
         ),
-        [openPost, openMenu]
+        [openPost, openMenu, renderAfterPost]
     );
 
     return (
