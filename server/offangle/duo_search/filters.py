@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement
 
 from offangle.duo_search.party_rules import can_queue_together
 from offangle.duo_search.schemas import PlayerFilters
-from offangle.relationships.visibility import has_block_between
+from offangle.relationships.visibility import has_blocked
 from offangle.users.models import User
 from offangle.users.schemas import MAX_RANK_TIER
 
@@ -14,7 +14,8 @@ def list_matching_tiers(filters: PlayerFilters, viewer_tier: int) -> list[int]:
 
 def build_conditions(filters: PlayerFilters, viewer: User) -> list[ColumnElement[bool]]:
     """Return the conditions on `User` for the players who match `filters` and whom `viewer` may see."""
-    conditions = [User.id != viewer.id, ~has_block_between(viewer.id, User.id)]
+    # Two NOT EXISTS conditions become anti-joins on the matches. `~has_block_between` would run for each scanned row.
+    conditions = [User.id != viewer.id, ~has_blocked(viewer.id, User.id), ~has_blocked(User.id, viewer.id)]
     tiers = list_matching_tiers(filters, viewer.rank_tier)
     if len(tiers) <= MAX_RANK_TIER:
         conditions.append(User.rank_tier.in_(tiers))
