@@ -40,12 +40,14 @@ LAST_MESSAGE_ID = (
     .limit(1)
     .scalar_subquery()
 )
+# A group that has been silent for weeks still comes first for the member who was just added.
+UPDATED_AT = func.greatest(Conversation.updated_at, ConversationMember.joined_at, type_=Conversation.updated_at.type)
 CHAT_QUERY = (
     select(
         Conversation.id,
         Conversation.kind,
         Conversation.name,
-        Conversation.updated_at,
+        UPDATED_AT.label("updated_at"),
         IS_BLOCKED_DIRECT_CHAT.label("is_blocked"),
         UNREAD_COUNT.label("unread_count"),
         LAST_MESSAGE_ID.label("last_message_id"),
@@ -106,8 +108,8 @@ async def list_chats(
     if kind:
         query = query.where(Conversation.kind == ConversationKind(kind))
     if cursor:
-        query = query.where(tuple_(Conversation.updated_at, Conversation.id) < decode_cursor(cursor, TIME_AND_ID_KEY))
-    query = query.order_by(Conversation.updated_at.desc(), Conversation.id.desc()).limit(limit + 1)
+        query = query.where(tuple_(UPDATED_AT, Conversation.id) < decode_cursor(cursor, TIME_AND_ID_KEY))
+    query = query.order_by(UPDATED_AT.desc(), Conversation.id.desc()).limit(limit + 1)
     rows, next_cursor = split_page((await session.execute(query)).all(), limit, lambda row: (row.updated_at, row.id))
     return Page(items=await build_chats(session, rows, member_id=member_id, now=now), next_cursor=next_cursor)
 

@@ -42,6 +42,18 @@ async def test_direct_chat_without_messages_is_not_listed(friend):
     assert await list_chats(friend) == []
 
 
+async def test_silent_group_is_listed_first_for_a_new_member(context, clock, player, friend, teammate, chat_id):
+    group_id = await create_group(friend, teammate)
+    clock.advance(timedelta(minutes=1))
+    await send_text(context, friend, chat_id, "hello")
+    clock.advance(timedelta(minutes=1))
+
+    await friend.client.post(f"/groups/{group_id}/members", json={"user_ids": [player.id]})
+
+    assert [chat["id"] for chat in await list_chats(player)] == [group_id, chat_id]
+    assert [chat["id"] for chat in await list_chats(friend)] == [chat_id, group_id]
+
+
 async def test_chats_are_listed_by_last_message(context, clock, player, friend, chat_id, group_id):
     await send_text(context, friend, group_id, "older")
     clock.advance(timedelta(minutes=1))
