@@ -126,7 +126,5 @@ async def send_message(
     event = MessageEvent(message=build_message(row, context.now), is_chat=row.is_chat)
     await publish_event(context, row.recipient_ids or [], event)
     if row.is_chat and row.message_id == parameters["new_id"]:
-        await enqueue_message_push(
-            context, conversation_id=conversation_id, sender_id=sender_id, recipient_ids=row.recipient_ids, text=body
-        )
+        await enqueue_message_push(context, row.message_id)
     return event

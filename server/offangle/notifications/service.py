@@ -9,19 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.core.context import AppContext
+from offangle.notifications.excerpts import build_excerpt
 from offangle.notifications.models import Notification, NotificationType
 from offangle.notifications.preferences import accepts_notification
 from offangle.notifications.schemas import NotificationsChangedEvent
 from offangle.notifications.tasks import push_chat_message, push_notification
 from offangle.realtime.publishing import publish_event
 from offangle.users.models import User
-
-MAX_EXCERPT_LENGTH = 140
-
-
-def build_excerpt(text: str) -> str:
-    line = " ".join(text.split())
-    return line if len(line) <= MAX_EXCERPT_LENGTH else f"{line[: MAX_EXCERPT_LENGTH - 1]}…"
 
 
 async def create_notifications(
@@ -79,11 +73,6 @@ async def delete_notifications(session: AsyncSession, *conditions: ColumnElement
     await session.execute(delete(Notification).where(*conditions))
 
 
-async def enqueue_message_push(
-    context: AppContext, *, conversation_id: UUID, sender_id: UUID, recipient_ids: Collection[UUID | str], text: str
-) -> None:
-    """Queue the push message for a stored chat message. `recipient_ids` may include the sender."""
+async def enqueue_message_push(context: AppContext, message_id: UUID) -> None:
     if context.services.push_sender:
-        await context.services.job_queue.enqueue(
-            push_chat_message, conversation_id, sender_id, build_excerpt(text), *recipient_ids
-        )
+        await context.services.job_queue.enqueue(push_chat_message, message_id)

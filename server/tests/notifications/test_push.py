@@ -1,15 +1,12 @@
 import asyncio
-from uuid import UUID
 
 import pytest
 from sqlalchemy import select
 
 from offangle.notifications.models import DeviceToken
-from offangle.notifications.service import enqueue_message_push
+from tests.conversations.support import create_group, open_direct_chat, send_text
 from tests.notifications.support import list_notifications, save_preference
 from tests.support import get_error
-
-CONVERSATION_ID = UUID("00000000-0000-0000-0000-000000000007")
 
 
 async def register_device(player, token):
@@ -26,15 +23,17 @@ def push_follow(notify, job_queue, context):
 
 
 @pytest.fixture
-def push_message(context, job_queue, actor, player):
+async def chat_id(player, actor, job_queue):
+    chat_id = await open_direct_chat(actor, player)
+    # Discards the invitation's push.
+    job_queue.pending_jobs.clear()
+    return chat_id
+
+
+@pytest.fixture
+def push_message(context, job_queue, actor, chat_id):
     async def push_message(text):
-        await enqueue_message_push(
-            context,
-            conversation_id=CONVERSATION_ID,
-            sender_id=actor.user.id,
-            recipient_ids=[player.id, actor.id],
-            text=text,
-        )
+        await send_text(context, actor, chat_id, text)
         await job_queue.run_pending_jobs(context)
 
     return push_message
@@ -102,7 +101,7 @@ async def test_malformed_token_is_refused(player, token):
     assert get_error(await register_device(player, token)) == (422, "invalid_request")
 
 
-async def test_chat_message_is_pushed_to_everyone_but_its_sender(player, actor, push_message, push_sender):
+async def test_chat_message_is_pushed_to_everyone_but_its_sender(player, actor, chat_id, push_message, push_sender):
     await register_device(player, "recipient_phone")
     await register_device(actor, "sender_phone")
 
@@ -110,7 +109,38 @@ async def test_chat_message_is_pushed_to_everyone_but_its_sender(player, actor, 
 
     [(token, message)] = push_sender.deliveries
     assert (token, message.title, message.body) == ("recipient_phone", "nova", "{handle} queue?")
-    assert message.url == "offangle://chats/00000000-0000-0000-0000-000000000007"
+    assert message.url == f"offangle://chats/{chat_id}"
+
+
+async def test_group_message_push_names_the_group(context, player, actor, job_queue, push_sender):
+    group_id = await create_group(player, actor)
+    await register_device(player, "phone")
+    await send_text(context, actor, group_id, "queue?")
+
+    await job_queue.run_pending_jobs(context)
+
+    assert [message.title for _, message in push_sender.deliveries] == ["nova in Five-stack"]
+
+
+async def test_message_read_before_the_job_is_not_pushed(context, player, actor, chat_id, job_queue, push_sender):
+    await register_device(player, "phone")
+    await send_text(context, actor, chat_id, "queue?")
+    await player.client.put(f"/conversations/{chat_id}/read-mark", json={"sequence": 1})
+
+    await job_queue.run_pending_jobs(context)
+
+    assert push_sender.tokens == []
+
+
+async def test_message_is_not_pushed_to_a_member_who_left(context, player, actor, job_queue, push_sender):
+    group_id = await create_group(player, actor)
+    await register_device(player, "phone")
+    await send_text(context, actor, group_id, "queue?")
+    await player.client.delete(f"/groups/{group_id}/members/me")
+
+    await job_queue.run_pending_jobs(context)
+
+    assert push_sender.tokens == []
 
 
 async def test_chat_message_is_not_pushed_when_disabled(player, push_message, push_sender):
