@@ -1,15 +1,14 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { useApi } from 'Api/ApiContext';
 import { useSocketEvent, useSocketResync } from 'Api/SocketContext';
 
 import { usePagedQuery } from './pagedQuery';
+import { useScheduledRefetch } from './scheduledRefetch';
 
 export const CHATS_KEY = ['chats'];
 // The chat lists and the unread count, which every message changes.
 const SUMMARIES_KEY = [...CHATS_KEY, 'summaries'];
-const REFETCH_DELAY_MS = 300;
 const PRESENCE_REFETCH_INTERVAL_MS = 60000;
 
 function getChatKey(conversationId) {
@@ -59,30 +58,15 @@ export function useUnreadMessageCount() {
 /** Keeps the chat queries current. Mount it once. */
 export function useChatEvents() {
     const queryClient = useQueryClient();
-    const timerRef = useRef(null);
+    const scheduleSummariesRefetch = useScheduledRefetch(SUMMARIES_KEY);
 
-    // A burst of events causes one refetch.
-    function scheduleSummariesRefetch() {
-        timerRef.current ??= setTimeout(() => {
-            timerRef.current = null;
-            queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
-        }, REFETCH_DELAY_MS);
-    }
-
-    useEffect(
-        () => () => {
-            clearTimeout(timerRef.current);
-            timerRef.current = null;
-        },
-        []
-    );
     useSocketEvent('message', (event) => event.is_chat && scheduleSummariesRefetch());
     useSocketEvent('message_hidden', scheduleSummariesRefetch);
     useSocketEvent('chat_changed', (event) => {
         queryClient.invalidateQueries({ queryKey: getChatKey(event.conversation_id) });
         scheduleSummariesRefetch();
     });
-    useSocketResync(() => queryClient.invalidateQueries({ queryKey: CHATS_KEY }));
+    useSocketResync(useScheduledRefetch(CHATS_KEY));
 }
 
 /** A mutation whose response is the changed chat. */

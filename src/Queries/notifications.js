@@ -1,10 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApi } from 'Api/ApiContext';
 import { useSocketEvent, useSocketResync } from 'Api/SocketContext';
 import { useServices } from 'Services';
 
 import { usePagedQuery } from './pagedQuery';
+import { useScheduledRefetch } from './scheduledRefetch';
 
 /** The prefix of the inbox and its unread count. Invalidate it after a block. */
 export const NOTIFICATIONS_KEY = ['notifications'];
@@ -14,10 +16,14 @@ const PREFERENCES_KEY = ['notificationPreferences'];
 
 export function useNotifications() {
     const api = useApi();
+    const queryClient = useQueryClient();
+    // A deleted post or actor removes its notifications without an event, so each visit reloads the list and the count.
+    useEffect(() => {
+        queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_KEY });
+    }, [queryClient]);
     return usePagedQuery({
         queryKey: [...NOTIFICATIONS_KEY, 'list'],
         fetchPage: (cursor) => api.get('/notifications', { params: { query: { cursor } } }),
-        // A deleted post or actor removes its notifications without an event.
         staleTime: 0
     });
 }
@@ -31,16 +37,9 @@ export function useUnreadNotificationCount() {
 
 /** Keeps the inbox and its unread count current. Mount it once. */
 export function useNotificationEvents() {
-    const queryClient = useQueryClient();
-
-    async function refetchNotifications() {
-        // Invalidation alone would reuse a first fetch that is in flight, and that may predate the event.
-        await queryClient.cancelQueries({ queryKey: NOTIFICATIONS_KEY });
-        await queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
-    }
-
-    useSocketEvent('notifications_changed', refetchNotifications);
-    useSocketResync(refetchNotifications);
+    const scheduleRefetch = useScheduledRefetch(NOTIFICATIONS_KEY);
+    useSocketEvent('notifications_changed', scheduleRefetch);
+    useSocketResync(scheduleRefetch);
 }
 
 /** The mutation takes the id of the newest notification that the user has seen. */

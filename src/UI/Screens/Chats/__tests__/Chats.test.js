@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { useChatEvents } from 'Queries/chats';
 import { buildPage, buildProfile } from 'Test/builders';
@@ -31,6 +31,23 @@ it('shows a new chat and its unread count when a message arrives', async () => {
     await socket.emit(buildMessageEvent(buildMessage(1)));
 
     expect(await screen.findByRole('button', { name: /^smokebreak, 1 unread, Message 1/ })).toBeOnTheScreen();
+});
+
+it('shows a message that arrives while the list is first loading', async () => {
+    let resolvePage;
+    const firstPage = new Promise((resolve) => {
+        resolvePage = resolve;
+    });
+    const { server, socket } = await renderScreen(LiveChatsScreen, { routes: { 'GET /chats': () => firstPage } });
+    server.routes['GET /chats'] = buildPage([buildChat({ last_message: buildMessage(1) })]);
+    jest.useFakeTimers();
+    await socket.emit(buildMessageEvent(buildMessage(1)));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    jest.useRealTimers();
+
+    await act(async () => resolvePage(buildPage([])));
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });
 
 it('offers to create a group when the Groups filter is empty', async () => {
