@@ -14,11 +14,18 @@ export function useOpenDirectChat() {
     const showError = useErrorToast();
     const { mutate, isPending } = useCreateDirectChat();
 
+    function showChat({ id: conversationId }) {
+        // A profile that was opened from this chat returns to it. A second copy would keep its own, outdated draft.
+        const lastChatRoute = navigation.getState().routes.findLast((route) => route.name === 'Chat');
+        navigation.navigate(
+            'Chat',
+            { conversationId },
+            { pop: lastChatRoute?.params.conversationId === conversationId }
+        );
+    }
+
     function openDirectChat(userId) {
-        mutate(userId, {
-            onSuccess: (chat) => navigation.navigate('Chat', { conversationId: chat.id }),
-            onError: showError
-        });
+        mutate(userId, { onSuccess: showChat, onError: showError });
     }
 
     return { openDirectChat, isPending };
