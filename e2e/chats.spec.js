@@ -111,3 +111,41 @@ test('scrolling up loads the history to its first message', async ({ createPlaye
         await expect(getBubbles(page, /^You: message 0,/)).toBeInViewport({ timeout: 500 });
     }).toPass();
 });
+
+test('Invite on a profile that was opened from the chat returns to that chat', async ({ createPlayer, openApp }) => {
+    const player = await createPlayer();
+    const chatId = await createDirectChat(player, await createPlayer({ handle: 'smokebreak' }));
+    const page = await openApp(player, `/chats/${chatId}`);
+
+    await page.getByRole('button', { name: /View profile$/ }).click();
+    await page.getByRole('button', { name: 'Invite' }).click();
+    await expect(page).toHaveURL(`/chats/${chatId}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('button', { name: 'Notifications' })).toBeVisible();
+});
+
+test('a message that arrives while reading older ones is counted on Jump to latest', async ({
+    createPlayer,
+    openApp
+}) => {
+    const player = await createPlayer();
+    const friend = await createPlayer({ handle: 'smokebreak' });
+    const chatId = await createDirectChat(player, friend);
+    const page = await openApp(player, `/chats/${chatId}`);
+    await sendMessagesAs(
+        page,
+        friend,
+        chatId,
+        Array.from({ length: 28 }, (_, index) => `Round ${index + 1}`)
+    );
+    await expect(page.getByText('Round 28', { exact: true })).toBeVisible();
+    await page.getByText('Round 1', { exact: true }).scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+
+    await sendMessagesAs(page, friend, chatId, ['Ready?']);
+    await page.getByRole('button', { name: 'Jump to latest, 1 unread' }).click();
+
+    await expect(page.getByText('Ready?')).toBeInViewport();
+    await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
+});

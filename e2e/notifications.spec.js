@@ -73,3 +73,19 @@ test('a tapped link to a tab closes the screens above it', async ({ api, createP
     await expect(page.getByRole('heading', { name: 'Store', exact: true })).toBeVisible();
     await expect(page.getByText('Nothing new yet')).toHaveCount(0);
 });
+
+test('opening the inbox clears the badge of a notification that was deleted', async ({ createPlayer, openApp }) => {
+    const author = await createPlayer();
+    const fan = await createPlayer();
+    const post = await (await author.api.post('/posts', { data: { client_id: randomUUID(), text: 'Ace' } })).json();
+    const page = await openApp(author, '/find-duo');
+    await fan.api.put(`/posts/${post.id}/like`);
+    await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+    await author.api.delete(`/posts/${post.id}`);
+
+    await page.getByRole('button', { name: /^Notifications/ }).click();
+    await expect(page.getByText('Nothing new yet')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { ChatRoundLineIcon } from '@solar-icons/react-native/bold/chat-round-line';
+import { AltArrowDownIcon } from '@solar-icons/react-native/outline/alt-arrow-down';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native';
@@ -6,7 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { colors } from 'Assets/theme';
 import { useCurrentUser } from 'Queries/currentUser';
-import { Button, EmptyState, useBottomInset } from 'UI/Components';
+import { Button, EmptyState, IconButton, useBottomInset } from 'UI/Components';
 import { getErrorMessage } from 'Utils/errors';
 
 import { QueryFallback } from '../QueryFallback';
@@ -17,8 +18,10 @@ import { MessageRow } from './MessageRow';
 import { styles } from './styles';
 import { useConversation } from './useConversation';
 
-// A new message scrolls into view only within 120 points of the end, so it never moves what the user is reading.
-const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+// In points from the newest message. Further up, a new message neither scrolls into view nor counts as read.
+const LATEST_THRESHOLD = 120;
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: LATEST_THRESHOLD };
+const SCROLL_EVENT_INTERVAL_MS = 16;
 const INITIAL_ROW_COUNT = 20;
 
 // An outbox entry and the stored message that replaces it share this key.
@@ -53,15 +56,22 @@ function ConversationContent({
     const bottomInset = useBottomInset();
     const listRef = useRef(null);
     const [menuMessage, setMenuMessage] = useState(null);
-    const { query, rows, outbox, olderPage, loadOlderMessages, isConnected } = useConversation({
+    const [isAtLatest, setIsAtLatest] = useState(true);
+    const { query, rows, outbox, olderPage, loadOlderMessages, isConnected, unreadCount } = useConversation({
         conversationId,
-        hasReadMark
+        hasReadMark,
+        isAtLatest
     });
     const refusal = user.is_banned ? getErrorMessage({ code: 'banned' }) : closedMessage;
 
+    function scrollToLatest() {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+        setIsAtLatest(true);
+    }
+
     function sendMessage(message) {
         outbox.sendMessage(message);
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+        scrollToLatest();
     }
 
     function renderRow({ item }) {
@@ -92,22 +102,35 @@ function ConversationContent({
             style={styles.fill}
         >
             {rows.length > 0 ? (
-                <FlatList
-                    ref={listRef}
-                    inverted
-                    data={rows}
-                    renderItem={renderRow}
-                    keyExtractor={getRowKey}
-                    initialNumToRender={INITIAL_ROW_COUNT}
-                    onEndReached={olderPage.isError ? undefined : loadOlderMessages}
-                    ListFooterComponent={<View>{renderHistoryStart()}</View>}
-                    ListFooterComponentStyle={styles.historyStart}
-                    maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-                    indicatorStyle='white'
-                    keyboardDismissMode='interactive'
-                    keyboardShouldPersistTaps='handled'
-                    contentContainerStyle={styles.listContent}
-                />
+                <View style={styles.fill}>
+                    <FlatList
+                        ref={listRef}
+                        inverted
+                        data={rows}
+                        renderItem={renderRow}
+                        keyExtractor={getRowKey}
+                        initialNumToRender={INITIAL_ROW_COUNT}
+                        onScroll={({ nativeEvent }) => setIsAtLatest(nativeEvent.contentOffset.y <= LATEST_THRESHOLD)}
+                        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+                        onEndReached={olderPage.isError ? undefined : loadOlderMessages}
+                        ListFooterComponent={<View>{renderHistoryStart()}</View>}
+                        ListFooterComponentStyle={styles.historyStart}
+                        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+                        indicatorStyle='white'
+                        keyboardDismissMode='interactive'
+                        keyboardShouldPersistTaps='handled'
+                        contentContainerStyle={styles.listContent}
+                    />
+                    {isAtLatest ? null : (
+                        <IconButton
+                            icon={AltArrowDownIcon}
+                            label={t('conversation.jumpToLatest')}
+                            count={unreadCount}
+                            onPress={scrollToLatest}
+                            style={styles.latestButton}
+                        />
+                    )}
+                </View>
             ) : (
                 <ScrollView contentContainerStyle={styles.listContent}>
                     {intro}

@@ -12,6 +12,15 @@ export const styles = StyleSheet.create({
     // Keeps the intro at the top of a short history.
     historyStart: { flexGrow: 1 },
     spinner: { padding: spacing.lg },
+    latestButton: {
+        position: 'absolute',
+        right: spacing.gutter,
+        bottom: spacing.lg,
+        borderWidth: 1,
+        borderColor: colors.inputBorder,
+        borderRadius: radii.round,
+        backgroundColor: colors.surfaceElevated
+    },
     skeleton: { gap: spacing.md, paddingTop: spacing.xl },
     ownSkeleton: { alignSelf: 'flex-end' },
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useIsSocketReady } from 'Api/SocketContext';
 import { useSaveReadMark } from 'Queries/chats';
@@ -33,14 +33,27 @@ function useReadMark({ conversationId, sequence, isEnabled }) {
     }, [isActive, isError, isPending, mutate, reset, savedSequence, sequence]);
 }
 
-export function useConversation({ conversationId, hasReadMark }) {
+/** Returns the newest sequence number that the user has had in view. */
+function useSeenSequence(syncedSequence, isAtLatest) {
+    const [seenSequence, setSeenSequence] = useState(syncedSequence);
+    if (isAtLatest && seenSequence !== syncedSequence) {
+        setSeenSequence(syncedSequence);
+    }
+    return seenSequence;
+}
+
+export function useConversation({ conversationId, hasReadMark, isAtLatest }) {
     const { profile } = useCurrentUser();
     const isOnline = useIsOnline();
     const isConnected = useIsSocketReady() && isOnline;
     const { query, olderPage } = useMessageLog(conversationId);
     const { messages = NO_MESSAGES, syncedSequence = 0, olderCursor = null } = query.data ?? {};
     const outbox = useOutbox(conversationId, messages);
-    useReadMark({ conversationId, sequence: syncedSequence, isEnabled: hasReadMark && isConnected });
+    const seenSequence = useSeenSequence(syncedSequence, isAtLatest);
+    useReadMark({ conversationId, sequence: seenSequence, isEnabled: hasReadMark && isConnected });
+    const unreadCount = messages.filter(
+        ({ sequence, sender }) => sequence > seenSequence && sender.id !== profile.id
+    ).length;
 
     const rows = useMemo(
         () => buildRows([...outbox.entries.map((entry) => ({ ...entry, sender: profile })), ...messages]),
@@ -53,5 +66,5 @@ export function useConversation({ conversationId, hasReadMark }) {
         }
     }
 
-    return { query, rows, outbox, olderPage, loadOlderMessages, isConnected };
+    return { query, rows, outbox, olderPage, loadOlderMessages, isConnected, unreadCount };
 }

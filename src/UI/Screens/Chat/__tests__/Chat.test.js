@@ -48,6 +48,11 @@ async function sendMessage(text) {
     await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 
+function scrollHistory(y) {
+    const nativeEvent = { contentOffset: { y }, contentSize: { height: 2000 }, layoutMeasurement: { height: 700 } };
+    return act(async () => fireEvent.scroll(screen.getByText('Message 1'), { nativeEvent }));
+}
+
 function listBodies() {
     return screen.getAllByText(/^Message \d+$/).map((element) => element.props.children);
 }
@@ -150,6 +155,19 @@ it('marks a message as read only once the app is in the foreground', async () =>
     expect(listReadMarks(server)).toEqual([1]);
 
     await act(async () => focusManager.setFocused(true));
+
+    await waitFor(() => expect(listReadMarks(server)).toEqual([1, 2]));
+});
+
+it('leaves a message unread while the user reads older ones', async () => {
+    const { socket, server } = await renderChat();
+    await waitFor(() => expect(listReadMarks(server)).toEqual([1]));
+    await scrollHistory(600);
+    await socket.emit(buildMessageEvent(buildMessage(2)));
+    const jumpButton = await screen.findByRole('button', { name: 'Jump to latest, 1 unread' });
+    expect(listReadMarks(server)).toEqual([1]);
+
+    await userEvent.press(jumpButton);
 
     await waitFor(() => expect(listReadMarks(server)).toEqual([1, 2]));
 });
