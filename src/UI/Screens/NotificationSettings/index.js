@@ -14,6 +14,7 @@ const TYPES_BY_GROUP = {
     chats: ['chat_invitation', 'message'],
     store: ['wishlist_item']
 };
+const PUSH_ONLY_TYPE = 'message';
 
 function PreferenceRow({ type, isEnabled }) {
     const { t } = useTranslation();
@@ -58,9 +59,11 @@ export function NotificationSettingsScreen() {
                         <Fragment key={group}>
                             <SectionTitle title={t(`notificationSettings.groups.${group}`)} style={styles.groupTitle} />
                             <ListGroup>
-                                {types.map((type) => (
-                                    <PreferenceRow key={type} type={type} isEnabled={enabledTypes.has(type)} />
-                                ))}
+                                {types
+                                    .filter((type) => hasPush || type !== PUSH_ONLY_TYPE)
+                                    .map((type) => (
+                                        <PreferenceRow key={type} type={type} isEnabled={enabledTypes.has(type)} />
+                                    ))}
                             </ListGroup>
                         </Fragment>
                     ))}

@@ -7,9 +7,14 @@ import { NotificationSettingsScreen } from '..';
 
 const SAVE_ROUTE = 'PUT /me/notification-preferences/{notification_type}';
 
-function renderSettings(saveResponse) {
+function renderSettings(saveResponse, services) {
     return renderScreen(NotificationSettingsScreen, {
-        routes: { 'GET /me/notification-preferences': [{ type: 'like', is_enabled: true }], [SAVE_ROUTE]: saveResponse }
+        services,
+        routes: {
+            'PUT /me/device-token': null,
+            'GET /me/notification-preferences': [{ type: 'like', is_enabled: true }],
+            [SAVE_ROUTE]: saveResponse
+        }
     });
 }
 
@@ -31,4 +36,17 @@ it('restores the switch and says why when saving fails', async () => {
 
     expect(await screen.findByText(/too often/)).toBeOnTheScreen();
     await waitFor(() => expect(screen.getByRole('switch', { name: 'Likes' })).toBeChecked());
+});
+
+it('offers the push-only Messages switch on a device that receives push', async () => {
+    await renderSettings(null, { push: { register: async () => 'device-1' } });
+
+    expect(await screen.findByRole('switch', { name: 'Messages' })).toBeOnTheScreen();
+});
+
+it('omits the push-only Messages switch on a device without push', async () => {
+    await renderSettings(null);
+    await screen.findByRole('switch', { name: 'Invites' });
+
+    expect(screen.queryByRole('switch', { name: 'Messages' })).toBeNull();
 });
