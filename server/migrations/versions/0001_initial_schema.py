@@ -371,12 +371,14 @@ def upgrade() -> None:
     )
     op.create_table(
         "wishlist_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_wishlist_schedules_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wishlist_schedules")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wishlist_schedules")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_wishlist_schedules_user_id")),
     )
     op.create_index(op.f("ix_wishlist_schedules_next_check_at"), "wishlist_schedules", ["next_check_at"], unique=False)
     op.create_table(

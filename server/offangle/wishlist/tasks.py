@@ -36,22 +36,22 @@ def compute_next_check_time(user_id: UUID, next_fetch_at: datetime | None, now: 
 
 
 async def enqueue_wishlist_checks(context: AppContext) -> None:
-    due_user_ids = (
-        select(WishlistSchedule.user_id)
+    due_schedule_ids = (
+        select(WishlistSchedule.id)
         .where(WishlistSchedule.next_check_at <= context.now)
         .order_by(WishlistSchedule.next_check_at)
         .limit(MAX_CHECKS_PER_RUN)
         .with_for_update(skip_locked=True)
     )
     async with context.create_session.begin() as session:
-        user_ids = await session.scalars(
+        schedule_ids = await session.scalars(
             update(WishlistSchedule)
-            .where(WishlistSchedule.user_id.in_(due_user_ids))
+            .where(WishlistSchedule.id.in_(due_schedule_ids))
             .values(next_check_at=context.now + CHECK_LEASE)
-            .returning(WishlistSchedule.user_id)
+            .returning(WishlistSchedule.id)
         )
-    for user_id in user_ids:
-        await context.services.job_queue.enqueue(check_wishlist, user_id)
+    for schedule_id in schedule_ids:
+        await context.services.job_queue.enqueue(check_wishlist, schedule_id)
 
 
 async def fetch_store_if_due(context: AppContext, account: GameAccount) -> None:
@@ -81,12 +81,15 @@ async def resolve_unnamed_items(context: AppContext, user_id: UUID) -> None:
                 await service.replace_item(session, user_id=user_id, item=items_by_id[item_id])
 
 
-async def check_wishlist(context: AppContext, user_id: UUID) -> None:
+async def check_wishlist(context: AppContext, schedule_id: UUID) -> None:
     """Bring the user's stores up to date, notify the user of wishlist items in them, and schedule the next check."""
-    await resolve_unnamed_items(context, user_id)
     async with context.create_session() as session:
+        user_id = await session.scalar(select(WishlistSchedule.user_id).filter_by(id=schedule_id))
+        if user_id is None:
+            return
         query = select(GameAccount).join(User).where(User.id == user_id, can_call_provider(context.now))
         accounts = (await session.scalars(query)).all()
+    await resolve_unnamed_items(context, user_id)
     for account in accounts:
         await fetch_store_if_due(context, account)
 
@@ -104,7 +107,7 @@ async def check_wishlist(context: AppContext, user_id: UUID) -> None:
             )
         await session.execute(
             update(WishlistSchedule)
-            .filter_by(user_id=user_id)
+            .filter_by(id=schedule_id)
             .values(next_check_at=compute_next_check_time(user_id, next_fetch_at, context.now))
         )
     if notifications:

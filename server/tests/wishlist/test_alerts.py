@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from offangle.notifications.models import Notification
 from offangle.provider.errors import ProviderUnavailableError
+from offangle.wishlist.models import WishlistSchedule
 from offangle.wishlist.tasks import check_wishlist, compute_next_check_time, enqueue_wishlist_checks
 from tests.store.support import link_account, load_store, patch_empty_catalog
 
@@ -28,6 +29,11 @@ async def list_alert_texts(session):
     return sorted(await session.scalars(select(Notification.excerpt)))
 
 
+async def get_schedule_id(context):
+    async with context.create_session() as session:
+        return (await session.scalars(select(WishlistSchedule.id))).one()
+
+
 async def add_item_before_its_reset(player, provider, item_id):
     await player.client.put(f"/wishlist/{item_id}")
     await provider.switches.reset_store(item_id=item_id)
@@ -46,8 +52,9 @@ async def test_item_that_appears_after_a_reset_notifies_once(player, account, pr
 async def test_concurrent_checks_notify_once(context, player, account, provider, session, clock):
     await add_item_before_its_reset(player, provider, "knife_glacier")
     clock.advance(TIME_TO_CHECK)
+    schedule_id = await get_schedule_id(context)
 
-    await asyncio.gather(*(check_wishlist(context, player.user.id) for _ in range(4)))
+    await asyncio.gather(*(check_wishlist(context, schedule_id) for _ in range(4)))
 
     assert await list_alert_texts(session) == ["Hoarfrost Knife"]
 
@@ -145,7 +152,7 @@ async def test_queued_check_is_not_queued_again(context, player, account, job_qu
     await enqueue_wishlist_checks(context)
     await enqueue_wishlist_checks(context)
 
-    assert job_queue.pending_jobs == [(check_wishlist, (player.user.id,))]
+    assert job_queue.pending_jobs == [(check_wishlist, (await get_schedule_id(context),))]
 
 
 def test_checks_are_spread_over_30_minutes_after_the_reset():
@@ -176,3 +183,13 @@ async def test_check_names_an_item_that_was_added_before_the_catalog_listed_it(p
     await run_checks(timedelta(minutes=1))
 
     assert (await player.client.get("/wishlist")).json()["items"][0]["item"]["name"] == "Cinderwake"
+
+
+async def test_queued_check_of_an_emptied_wishlist_fetches_nothing(context, player, account, provider, job_queue):
+    await player.client.put("/wishlist/rifle_ember")
+    await enqueue_wishlist_checks(context)
+    await player.client.delete("/wishlist/rifle_ember")
+
+    await job_queue.run_pending_jobs(context)
+
+    assert provider.store_request_count == 0
