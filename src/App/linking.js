@@ -24,6 +24,8 @@ export const LINKING = {
             Room: 'rooms/:roomId',
             Notifications: 'notifications',
             Settings: 'settings',
+            BlockedUsers: 'blocked-players',
+            ModerationQueue: 'moderation',
             Pro: 'pro'
         }
     }

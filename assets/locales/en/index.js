@@ -1,6 +1,7 @@
 import aboutStrings from './about.json';
 import adsStrings from './ads.json';
 import appStrings from './app.json';
+import blockingStrings from './blocking.json';
 import boostStrings from './boost.json';
 import chatsStrings from './chats.json';
 import commentsStrings from './comments.json';
@@ -26,6 +27,7 @@ import linkAccountStrings from './linkAccount.json';
 import matchDetailStrings from './matchDetail.json';
 import matchesStrings from './matches.json';
 import mediaStrings from './media.json';
+import moderationQueueStrings from './moderationQueue.json';
 import notificationSettingsStrings from './notificationSettings.json';
 import notificationsStrings from './notifications.json';
 import onboardingHeaderStrings from './onboardingHeader.json';
@@ -38,6 +40,7 @@ import profileStrings from './profile.json';
 import profileFormStrings from './profileForm.json';
 import rankRangeSliderStrings from './rankRangeSlider.json';
 import rankSummaryCardStrings from './rankSummaryCard.json';
+import reportStrings from './report.json';
 import roomStrings from './room.json';
 import roomsStrings from './rooms.json';
 import settingsStrings from './settings.json';
@@ -56,6 +59,7 @@ export default {
     about: aboutStrings,
     ads: adsStrings,
     app: appStrings,
+    blocking: blockingStrings,
     boost: boostStrings,
     chats: chatsStrings,
     comments: commentsStrings,
@@ -81,6 +85,7 @@ export default {
     matchDetail: matchDetailStrings,
     matches: matchesStrings,
     media: mediaStrings,
+    moderationQueue: moderationQueueStrings,
     notificationSettings: notificationSettingsStrings,
     notifications: notificationsStrings,
     onboardingHeader: onboardingHeaderStrings,
@@ -93,6 +98,7 @@ export default {
     profileForm: profileFormStrings,
     rankRangeSlider: rankRangeSliderStrings,
     rankSummaryCard: rankSummaryCardStrings,
+    report: reportStrings,
     room: roomStrings,
     rooms: roomsStrings,
     settings: settingsStrings,

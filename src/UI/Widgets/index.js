@@ -10,6 +10,7 @@ export * from './AgentTile';
 export * from './AuthorLine';
 export * from './Avatar';
 export * from './AvatarStack';
+export * from './Blocking';
 export * from './BoostCard';
 export * from './BundleCard';
 export * from './CallStatus';

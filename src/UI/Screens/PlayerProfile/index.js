@@ -11,13 +11,14 @@ import { useIsOnline } from 'Queries/connectivity';
 import { useCurrentUser } from 'Queries/currentUser';
 import { usePlayerProfile } from 'Queries/profiles';
 import { ActionSheet, EmptyState, IconButton, Screen, ScreenHeader } from 'UI/Components';
-import { PlayerStats, ProfileView, QueryFallback } from 'UI/Widgets';
+import { PlayerStats, ProfileView, QueryFallback, useBlocking } from 'UI/Widgets';
 import { PlayerActions } from './PlayerActions';
 
-function PlayerMenu({ user, navigation }) {
+function PlayerMenu({ user, isBlocked, navigation }) {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const [isOpen, setIsOpen] = useState(false);
+    const { buildBlockAction, blockSheet } = useBlocking();
 
     return (
         <>
@@ -37,9 +38,11 @@ function PlayerMenu({ user, navigation }) {
                         isDestructive: true,
                         disabled: !isOnline,
                         onPress: () => navigation.navigate('Report', { targetType: 'user', targetId: user.id })
-                    }
+                    },
+                    buildBlockAction(user, isBlocked)
                 ]}
             />
+            {blockSheet}
         </>
     );
 }
@@ -82,7 +85,7 @@ export function PlayerProfileScreen({ route, navigation }) {
                     onPress={() => navigation.goBack()}
                 />
             }
-            barTrailing={isOwnProfile ? null : <PlayerMenu user={user} navigation={navigation} />}
+            barTrailing={isOwnProfile ? null : <PlayerMenu user={user} isBlocked={isBlocked} navigation={navigation} />}
             emptyPosts={
                 <EmptyState
                     isCompact

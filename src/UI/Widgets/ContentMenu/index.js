@@ -10,6 +10,7 @@ import { useCurrentUser } from 'Queries/currentUser';
 import { useServices } from 'Services';
 import { ActionSheet, ConfirmSheet, useToast } from 'UI/Components';
 import { getErrorMessage } from 'Utils/errors';
+import { useBlocking } from '../Blocking';
 import { useErrorToast } from '../ErrorToast';
 
 /**
@@ -32,6 +33,7 @@ export function useContentMenu({ contentType, deletion, listActions, onDeleted }
     const { clipboard } = useServices();
     const { showToast } = useToast();
     const showError = useErrorToast();
+    const { buildBlockAction, blockSheet } = useBlocking();
     const [menuContent, setMenuContent] = useState(null);
     const [contentToDelete, setContentToDelete] = useState(null);
 
@@ -55,6 +57,7 @@ export function useContentMenu({ contentType, deletion, listActions, onDeleted }
     }
 
     function listAllActions(content) {
+        const isOwnContent = content.author.id === userId;
         const deleteAction = {
             label: t(`posts.menu.${contentType}.delete`),
             icon: TrashBinTrashIcon,
@@ -68,11 +71,8 @@ export function useContentMenu({ contentType, deletion, listActions, onDeleted }
         return [
             ...(listActions?.(content) ?? []),
             content.text && { label: t('posts.menu.copy'), icon: CopyIcon, onPress: () => copyText(content.text) },
-            {
-                ...(content.author.id === userId ? deleteAction : reportAction),
-                isDestructive: true,
-                disabled: !isOnline
-            }
+            { ...(isOwnContent ? deleteAction : reportAction), isDestructive: true, disabled: !isOnline },
+            !isOwnContent && buildBlockAction(content.author)
         ];
     }
 
@@ -94,6 +94,7 @@ export function useContentMenu({ contentType, deletion, listActions, onDeleted }
                 isPending={deletion.isPending}
                 error={deletion.isError && getErrorMessage(deletion.error)}
             />
+            {blockSheet}
         </>
     );
 
