@@ -6,23 +6,7 @@ import { useErrorToast } from 'UI/Widgets';
 
 import { buildPage, buildProfile } from './builders';
 import { renderScreen } from './renderScreen';
-
-export const UNMUTED_STATE = { is_self_muted: false, is_muted_by_owner: false, is_listen_only: false };
-
-/** A voice room of the host `smokebreak` (user-2) and the current user. */
-function buildVoiceRoom(overrides) {
-    const members = [buildProfile({ id: 'user-2', handle: 'smokebreak' }), buildProfile()];
-    return {
-        id: 'room-1',
-        name: 'Retake lab',
-        type: 'voice',
-        owner_id: 'user-2',
-        capacity: 8,
-        is_member: true,
-        members: members.map((user) => ({ user, ...UNMUTED_STATE })),
-        ...overrides
-    };
-}
+import { buildRoom, buildRoomMember, ROOM_OWNER } from './roomBuilders';
 
 /**
  * Renders `Component` with the joined voice room as its `room` prop, inside the call's provider.
@@ -31,7 +15,8 @@ function buildVoiceRoom(overrides) {
  * @param {object} [options] Those of `renderScreen`, and `room`, which overrides fields of the room.
  */
 export async function renderCall(Component, { room: roomOverrides, routes, frameHandlers, ...options } = {}) {
-    const room = buildVoiceRoom(roomOverrides);
+    const members = [buildRoomMember(ROOM_OWNER), buildRoomMember(buildProfile())];
+    const room = buildRoom({ capacity: 8, is_member: true, members, ...roomOverrides });
 
     function Content() {
         const joinedRoom = useCall().room;

@@ -1,6 +1,7 @@
+import { interceptSocket } from '../support/chats';
 import { openTab } from '../support/fixtures';
 import { allowMicrophone, disableClientEnforcement, expectSilence, expectTone } from './support/audio';
-import { test as base, createVoiceRoom, expect, getVisibleText, pressButton } from './support/fixtures';
+import { test as base, connectCall, createVoiceRoom, expect, getVisibleText, pressButton } from './support/fixtures';
 
 // Both microphones play the tone. The relay never returns a participant's own audio, so each hears only the other.
 const test = base.extend({
@@ -80,6 +81,22 @@ test('audio resumes after Janus restarts', async ({ room, openCall, janus }) => 
     janus.start();
 
     await Promise.all(pages.map(expectTone));
+});
+
+test('audio resumes after the socket drops', async ({ room, openApp, openCall }) => {
+    const ownerPage = await openCall(room.owner);
+    const memberPage = await openApp(room.member);
+    const socket = await interceptSocket(memberPage);
+    await memberPage.reload();
+    await connectCall(memberPage);
+    await expectTone(ownerPage);
+
+    await socket.disconnect();
+    await expect(memberPage.getByText('Audio resumes when the connection is back.')).toBeVisible();
+    await expectSilence(ownerPage);
+    socket.restore();
+
+    await Promise.all([ownerPage, memberPage].map(expectTone));
 });
 
 test('a second device takes the audio over', async ({ room, openCall }) => {

@@ -35,7 +35,8 @@ export default defineConfig({
         }
     },
     projects: [
-        { name: 'audio', testMatch: 'audio.spec.js' },
+        // Without a GPU, the speaking animation takes CPU time from the audio.
+        { name: 'audio', testMatch: 'audio.spec.js', use: { contextOptions: { reducedMotion: 'reduce' } } },
         { name: 'screenshots', testMatch: 'screenshots.spec.js', use: { deviceScaleFactor: 2 } }
     ],
     webServer: [

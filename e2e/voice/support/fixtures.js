@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 
 import { test as base, expect } from '../../support/fixtures';
+import { createRoom, joinRoom } from '../../support/rooms';
 import { installAudioProbe } from './audio';
 
 const START_SCRIPT = path.resolve(__dirname, '../../../dev/startJanus.sh');
@@ -37,13 +37,18 @@ export const test = base.extend({
     openCall: async ({ openApp }, provide) => {
         await provide(async (player, options) => {
             const page = await openApp(player, '/rooms');
-            await installAudioProbe(page, options);
-            await page.getByRole('button', { name: /^Return to / }).click();
-            await expect(getVisibleText(page, /^Connected · /)).toBeVisible();
+            await connectCall(page, options);
             return page;
         });
     }
 });
+
+/** Opens the joined room from the call bar, and waits until its audio is connected. */
+export async function connectCall(page, options) {
+    await installAudioProbe(page, options);
+    await page.getByRole('button', { name: /^Return to / }).click();
+    await expect(getVisibleText(page, /^Connected · /)).toBeVisible();
+}
 
 /** The call bar stays mounted under the Room screen, with the same texts. */
 export function getVisibleText(page, text) {
@@ -56,11 +61,9 @@ export async function pressButton(page, name) {
 
 /** Returns the id of a new voice room that `members` have joined. */
 export async function createVoiceRoom(owner, members, fields) {
-    const id = randomUUID();
-    const defaults = { name: 'Ascent retake lab', topic: 'strats', region: 'EU', language: 'en', capacity: 8 };
-    await owner.api.post('/rooms', { data: { id, type: 'voice', min_tier: 0, max_tier: 27, ...defaults, ...fields } });
+    const roomId = await createRoom(owner, { name: 'Ascent retake lab', capacity: 8, ...fields });
     for (const member of members) {
-        await member.api.put(`/rooms/${id}/members/me`, { data: {} });
+        await joinRoom(member, roomId);
     }
-    return id;
+    return roomId;
 }

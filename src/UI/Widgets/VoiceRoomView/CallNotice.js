@@ -9,32 +9,49 @@ import { StatusBanner } from 'UI/Components';
 
 import { useErrorToast } from '../ErrorToast';
 
+const ICONS = {
+    replaced: SmartphoneIcon,
+    unavailable: VolumeCrossIcon,
+    reconnecting: WiFiOffIcon,
+    mutedByOwner: MicrophoneOffIcon,
+    listenOnly: MicrophoneOffIcon
+};
+
 /**
- * Shows the most serious limit of the call, if it has one.
+ * Returns the most serious limit of the call, or null when it has none.
  *
- * @param {{ callState: ReturnType<typeof import('Queries/call').useCall> }} props
+ * @param {ReturnType<typeof import('Queries/call').useCall>} callState
  */
-export function CallNotice({ callState: { call, status, isListenOnly, isMutedByOwner } }) {
+export function getNoticeName({ status, isListenOnly, isMutedByOwner }) {
+    if (status in ICONS) {
+        return status;
+    }
+    if (isMutedByOwner) {
+        return 'mutedByOwner';
+    }
+    return isListenOnly ? 'listenOnly' : null;
+}
+
+/**
+ * @param {object} props
+ * @param {keyof typeof ICONS} props.name
+ * @param {() => void} props.onReconnect
+ */
+export function CallNotice({ name, onReconnect }) {
     const { t } = useTranslation();
     const { permissions } = useServices();
     const showErrorToast = useErrorToast();
 
     const openSettings = () => permissions.openSettings().catch(showErrorToast);
-    const notice = [
-        status === 'replaced' && { name: 'replaced', icon: SmartphoneIcon, onAction: call.reconnect },
-        status === 'unavailable' && { name: 'unavailable', icon: VolumeCrossIcon, onAction: call.reconnect },
-        status === 'reconnecting' && { name: 'reconnecting', icon: WiFiOffIcon },
-        isMutedByOwner && { name: 'mutedByOwner', icon: MicrophoneOffIcon },
-        isListenOnly && { name: 'listenOnly', icon: MicrophoneOffIcon, onAction: openSettings }
-    ].find(Boolean);
+    const onAction = { replaced: onReconnect, unavailable: onReconnect, listenOnly: openSettings }[name];
 
-    return notice ? (
+    return (
         <StatusBanner
-            icon={notice.icon}
-            title={t(`voice.notices.${notice.name}.title`)}
-            message={t(`voice.notices.${notice.name}.message`)}
-            actionLabel={notice.onAction && t(`voice.notices.${notice.name}.action`)}
-            onAction={notice.onAction}
+            icon={ICONS[name]}
+            title={t(`voice.notices.${name}.title`)}
+            message={t(`voice.notices.${name}.message`)}
+            actionLabel={onAction && t(`voice.notices.${name}.action`)}
+            onAction={onAction}
         />
-    ) : null;
+    );
 }

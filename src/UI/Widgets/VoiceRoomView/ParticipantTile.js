@@ -14,7 +14,7 @@ import { formatTier } from 'Utils/ranks';
 
 import { Avatar } from '../Avatar';
 import { RankEmblem } from '../RankEmblem';
-import { AVATAR_SIZE, RING_SIZE, styles } from './styles';
+import { RING_INSET, styles } from './styles';
 
 const VOICE_STATES = {
     speaking: { icon: SoundwaveIcon, color: 'cyan' },
@@ -22,6 +22,10 @@ const VOICE_STATES = {
     muted: { icon: MicrophoneOffIcon, color: 'error', isDimmed: true },
     mutedByOwner: { icon: MicrophoneOffIcon, color: 'error', isDimmed: true },
     listenOnly: { icon: HeadphonesRoundIcon, color: 'warning' }
+};
+const SIZES = {
+    regular: { avatarSize: 76, minHeight: 188 },
+    compact: { avatarSize: 60, minHeight: 163 }
 };
 const PULSE_STYLE = {
     animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: motion.speakingRing.scale }] } },
@@ -31,14 +35,14 @@ const PULSE_STYLE = {
     animationTimingFunction: 'ease-in-out'
 };
 
-function SpeakingRings() {
+function SpeakingRings({ avatarSize }) {
     const isMotionReduced = useReducedMotion();
     return (
         <>
-            <Glow size={150} color='cyan' opacity={0.28} />
+            <Glow size={avatarSize * 2} color='cyan' opacity={0.28} />
             <Animated.View style={[styles.outerRing, !isMotionReduced && PULSE_STYLE]} />
             <View style={styles.ring}>
-                <GradientBorder gradient='primary' radius={RING_SIZE / 2} width={3} />
+                <GradientBorder gradient='primary' radius={avatarSize / 2 + RING_INSET} width={3} />
             </View>
         </>
     );
@@ -50,11 +54,20 @@ function SpeakingRings() {
  * @param {keyof typeof VOICE_STATES} props.voiceState
  * @param {boolean} props.isOwner
  * @param {boolean} props.isCurrentUser The user's own tile is not a button.
+ * @param {keyof typeof SIZES} props.size
  * @param {(userId: string) => void} props.onSelect
  */
-export const ParticipantTile = memo(function ParticipantTile({ user, voiceState, isOwner, isCurrentUser, onSelect }) {
+export const ParticipantTile = memo(function ParticipantTile({
+    user,
+    voiceState,
+    isOwner,
+    isCurrentUser,
+    size,
+    onSelect
+}) {
     const { t } = useTranslation();
     const { icon, color, isDimmed } = VOICE_STATES[voiceState];
+    const { avatarSize, minHeight } = SIZES[size];
     const isSpeaking = voiceState === 'speaking';
     const roles = [isOwner && t('voice.member.host'), isCurrentUser && t('voice.member.you')].filter(Boolean);
     const stateLabel = t(`voice.member.${voiceState}`);
@@ -65,11 +78,11 @@ export const ParticipantTile = memo(function ParticipantTile({ user, voiceState,
             aria-label={[user.handle, ...roles, formatTier(user.rank_tier), stateLabel].join(', ')}
             variant={isSpeaking ? 'accent' : 'default'}
             onPress={isCurrentUser ? undefined : () => onSelect(user.id)}
-            style={styles.tile}
+            style={[styles.tile, { minHeight }]}
         >
             <View style={styles.avatarFrame}>
-                {isSpeaking ? <SpeakingRings /> : null}
-                <Avatar user={user} size={AVATAR_SIZE} isRound style={isDimmed && styles.dimmedAvatar} />
+                {isSpeaking ? <SpeakingRings avatarSize={avatarSize} /> : null}
+                <Avatar user={user} size={avatarSize} isRound style={isDimmed && styles.dimmedAvatar} />
             </View>
             <Text variant='strong' numberOfLines={1} style={styles.handle}>
                 {user.handle}
@@ -86,7 +99,7 @@ export const ParticipantTile = memo(function ParticipantTile({ user, voiceState,
                 maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
                 style={styles.role}
             >
-                {roles.join(' · ')}
+                {roles[0]}
             </Text>
             <RankEmblem tier={user.rank_tier} size={30} style={styles.rank} />
         </Card>
@@ -94,14 +107,15 @@ export const ParticipantTile = memo(function ParticipantTile({ user, voiceState,
 });
 
 /** Completes the last row of an odd number of tiles. */
-export function OpenSlotsTile({ count }) {
+export function OpenSlotsTile({ count, size }) {
+    const { avatarSize } = SIZES[size];
     const { t } = useTranslation();
     return (
-        <Card variant='inactive' style={[styles.tile, styles.openSlots]}>
-            <View style={styles.emptyAvatar}>
+        <Card variant='inactive' style={styles.tile}>
+            <View style={[styles.avatarFrame, styles.emptyAvatar, { width: avatarSize, height: avatarSize }]}>
                 <Icon icon={UserRoundedIcon} size={28} color='textMuted' />
             </View>
-            <Text variant='small' color='textMuted' align='center'>
+            <Text variant='small' color='textMuted' align='center' style={styles.openSlots}>
                 {t('voice.openSlots', { count })}
             </Text>
         </Card>

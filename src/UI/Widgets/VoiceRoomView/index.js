@@ -10,7 +10,7 @@ import { IconButton, ScreenHeader } from 'UI/Components';
 import { CallStatus, formatCallSummary } from '../CallStatus';
 import { RoomMemberSheet } from '../RoomMemberSheet';
 import { CallControls } from './CallControls';
-import { CallNotice } from './CallNotice';
+import { CallNotice, getNoticeName } from './CallNotice';
 import { OpenSlotsTile, ParticipantTile } from './ParticipantTile';
 import { styles } from './styles';
 
@@ -43,10 +43,13 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
     const [selectedUserId, setSelectedUserId] = useState(null);
     useStartCall(room.id);
 
-    const { status, speakerIds, isSelfMuted, isListenOnly } = callState;
+    const { call, status, speakerIds, isSelfMuted, isListenOnly } = callState;
     // The user's own tile follows the microphone without waiting for the server.
     const ownState = status === 'replaced' ? null : { is_self_muted: isSelfMuted, is_listen_only: isListenOnly };
     const openSlotCount = room.capacity - room.members.length;
+    const noticeName = getNoticeName(callState);
+    // Keeps three rows on screen under a notice.
+    const tileSize = noticeName ? 'compact' : 'regular';
 
     function renderMember(member) {
         const { user } = member;
@@ -59,6 +62,7 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
                     voiceState={getVoiceState(isCurrentUser ? { ...member, ...ownState } : member, isSpeaking)}
                     isOwner={user.id === room.owner_id}
                     isCurrentUser={isCurrentUser}
+                    size={tileSize}
                     onSelect={setSelectedUserId}
                 />
             </View>
@@ -84,12 +88,12 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
             </ScreenHeader>
             <ScrollView indicatorStyle='white' contentContainerStyle={styles.content}>
                 {children}
-                <CallNotice callState={callState} />
+                {noticeName ? <CallNotice name={noticeName} onReconnect={call?.reconnect} /> : null}
                 <View style={styles.grid}>
                     {room.members.map(renderMember)}
                     {openSlotCount > 0 && room.members.length % 2 === 1 ? (
                         <View style={styles.cell}>
-                            <OpenSlotsTile count={openSlotCount} />
+                            <OpenSlotsTile count={openSlotCount} size={tileSize} />
                         </View>
                     ) : null}
                 </View>

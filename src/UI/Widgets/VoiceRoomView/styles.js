@@ -2,13 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing, withOpacity } from 'Assets/theme';
 
-export const AVATAR_SIZE = 76;
-export const RING_SIZE = 88;
-const OUTER_RING_SIZE = 96;
+export const RING_INSET = 6;
+const OUTER_RING_INSET = 10;
 const CELL_PADDING = spacing.cardGap / 2;
 
-function createCircle(size) {
-    return { width: size, height: size, borderRadius: size / 2 };
+function createRing(inset) {
+    return { position: 'absolute', top: -inset, right: -inset, bottom: -inset, left: -inset };
 }
 
 export const styles = StyleSheet.create({
@@ -18,24 +17,24 @@ export const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
     cell: { width: '50%', padding: CELL_PADDING },
 
-    tile: { flexGrow: 1, alignItems: 'center', minHeight: 184, paddingTop: 32 },
-    avatarFrame: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+    tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    avatarFrame: { marginTop: 20, marginBottom: spacing.lg },
     dimmedAvatar: { opacity: 0.7 },
-    ring: { position: 'absolute', ...createCircle(RING_SIZE) },
+    ring: createRing(RING_INSET),
     outerRing: {
-        position: 'absolute',
-        ...createCircle(OUTER_RING_SIZE),
+        ...createRing(OUTER_RING_INSET),
         borderWidth: 1.5,
+        borderRadius: radii.round,
         borderColor: withOpacity(colors.link, 0.45)
     },
-    handle: { marginTop: spacing.md, maxWidth: '100%' },
+    handle: { maxWidth: '100%' },
     voiceState: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
     voiceStateLabel: { flexShrink: 1 },
     role: { position: 'absolute', top: spacing.cardPadding, left: spacing.cardPadding },
     rank: { position: 'absolute', top: spacing.md, right: spacing.md },
-    openSlots: { gap: 14, paddingTop: 38 },
+    openSlots: { minHeight: 36 },
     emptyAvatar: {
-        ...createCircle(AVATAR_SIZE),
+        borderRadius: radii.round,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: 1,

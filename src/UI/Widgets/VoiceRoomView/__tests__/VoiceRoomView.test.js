@@ -3,10 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from 'Test/builders';
 import { pressButton } from 'Test/pressButton';
-import { renderCall, UNMUTED_STATE } from 'Test/renderCall';
+import { renderCall } from 'Test/renderCall';
 
 import { VoiceRoomView } from '..';
 
+const UNMUTED_STATE = { is_self_muted: false, is_muted_by_owner: false, is_listen_only: false };
 const DENIED_MICROPHONE = { permissions: { request: jest.fn(async () => 'denied') } };
 
 function buildMuteEvent(userId, state) {
