@@ -10,6 +10,7 @@ import { Gradient, Text, Touchable } from 'UI/Primitives';
 import { Avatar, CallStatus, formatCallSummary, getMuteButtonProps, useRoomExit } from 'UI/Widgets';
 
 import { styles } from './styles';
+import { useCallEndToast } from './useCallEndToast';
 
 function findSpeaker(room, speakerIds) {
     return room.members.find(
@@ -28,6 +29,7 @@ function Bar({ callState }) {
     const navigation = useNavigation();
     const { room, call, speakerIds, isSelfMuted } = callState;
     const { requestLeave, confirmationSheet } = useRoomExit(room);
+    useCallEndToast(room);
 
     const status = call ? callState.status : 'idle';
     const summary = formatCallSummary(status, room);

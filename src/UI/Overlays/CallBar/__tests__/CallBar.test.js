@@ -37,3 +37,15 @@ it('leaves the room', async () => {
 
     await waitFor(() => expect(server.getRequests(route)).toMatchObject([{ pathname: '/rooms/room-1/members/me' }]));
 });
+
+it.each([
+    ['The host removed you from Retake lab.', { type: 'leave', user_id: 'user-1', reason: 'removed' }],
+    ['Retake lab has closed.', { type: 'room_closed', reason: 'owner_left' }]
+])('says "%s" when the call ends', async (message, event) => {
+    const { socket, connectAudio } = await renderCall(BarOfStartedCall);
+    await connectAudio();
+
+    await socket.emit({ ...event, room_id: 'room-1' });
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+});
