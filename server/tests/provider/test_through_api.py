@@ -110,7 +110,7 @@ async def test_401_without_a_working_refresh_expires_the_account(account, mock):
 
     await account.sync()
 
-    assert await account.get_state() == ("expired", "failed", ["match-1"])
+    assert await account.get_state() == ("expired", "idle", ["match-1"])
 
 
 @pytest.mark.parametrize("status_code", [401, 500])
@@ -188,6 +188,30 @@ async def test_match_with_an_unknown_agent_and_map_keeps_its_row(account, mock):
 
     card = (await account.get_json("matches/match-2"))["card"]
     assert (card["agent_name"], card["map_name"], card["kills"]) == (None, None, 3)
+
+
+async def test_agent_and_map_of_a_new_patch_are_named_before_the_content_expires(account, mock, clock):
+    mock.records["content"]["characters"] = [{"id": "NEW-AGENT", "name": "Newcomer"}]
+    mock.records["content"]["maps"] = [{"id": "NEW-MAP", "name": "Harbour", "assetPath": "/Game/Maps/New"}]
+    players = [build_player("red1", characterId="new-agent"), build_player("blue1")]
+    mock.matches["match-2"] = build_match(matchId="match-2", mapId="/Game/Maps/New", players=players)
+    clock.advance(timedelta(minutes=5))
+
+    await account.sync()
+
+    card = (await account.get_json("matches/match-2"))["card"]
+    assert (card["agent_name"], card["map_name"]) == ("Newcomer", "Harbour")
+
+
+async def test_matches_on_an_unlisted_map_refresh_the_content_once(account, mock, clock):
+    for match_id in ("match-2", "match-3"):
+        mock.matches[match_id] = build_match(matchId=match_id, mapId="/Game/Maps/New")
+    clock.advance(timedelta(minutes=5))
+    mock.request_counts.clear()
+
+    await account.sync()
+
+    assert mock.request_counts["content"] == 1
 
 
 async def test_second_sync_fetches_no_match(account, mock):

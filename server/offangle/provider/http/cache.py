@@ -16,6 +16,7 @@ logger = structlog.get_logger()
 
 MAX_AGE = timedelta(hours=6)
 RETRY_INTERVAL = timedelta(minutes=1)
+MIN_REFRESH_INTERVAL = timedelta(minutes=5)
 
 RecordT = TypeVar("RecordT", bound=Record)
 
@@ -34,6 +35,7 @@ class CachedRecord(Generic[RecordT]):
         self._fallback = fallback
         self._value = fallback
         self._expires_at: datetime | None = None
+        self._fetch_started_at: datetime | None = None
         self._lock = asyncio.Lock()
 
     async def get_value(self) -> RecordT:
@@ -46,6 +48,12 @@ class CachedRecord(Generic[RecordT]):
                 await self._fetch_copy()
             return self._value
 
+    async def refresh_value(self) -> None:
+        """Fetch a copy before the current one expires, unless this process started a fetch recently."""
+        async with self._lock:
+            if self._fetch_started_at is None or self._fetch_started_at + MIN_REFRESH_INTERVAL <= self._clock.now:
+                await self._fetch_copy()
+
     def _is_expired(self) -> bool:
         return self._expires_at is None or self._expires_at <= self._clock.now
 
@@ -56,6 +64,7 @@ class CachedRecord(Generic[RecordT]):
             self._expires_at = datetime.fromisoformat(expires_at)
 
     async def _fetch_copy(self) -> None:
+        self._fetch_started_at = self._clock.now
         # Set first, so that a fetch that the caller cancels also delays the next attempt.
         self._expires_at = self._clock.now + RETRY_INTERVAL
         try:

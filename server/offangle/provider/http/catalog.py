@@ -43,6 +43,10 @@ class HttpCatalog:
         maps = BUILT_IN_CONTENT.maps_by_id | official.content.maps_by_id | illustrated.maps_by_id
         return Content(acts=official.content.acts, agents=list(agents.values()), maps=list(maps.values()))
 
+    async def refresh_content(self) -> Content:
+        await asyncio.gather(self._official.refresh_value(), self._maps.refresh_value())
+        return await self.get_content()
+
     async def get_item_catalog(self) -> ItemCatalog:
         official, bundles, item_lists = await asyncio.gather(
             self._official.get_value(),

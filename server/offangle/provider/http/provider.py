@@ -37,6 +37,10 @@ def build_bearer_headers(access_token: str) -> dict[str, str]:
     return {"Authorization": f"Bearer {access_token}"}
 
 
+def has_unknown_content(match: Match) -> bool:
+    return match.map_name is None or any(player.agent_id and not player.agent_name for player in match.players)
+
+
 class HttpGameProvider:
     """Holds connection pools, so an instance belongs to one event loop."""
 
@@ -93,7 +97,9 @@ class HttpGameProvider:
         record = await self._client.get_json(
             url, self._settings.api_key_headers, {HTTPStatus.NOT_FOUND: MalformedRecordError}
         )
-        return parse_match(record, await self._catalog.get_content())
+        match = parse_match(record, await self._catalog.get_content())
+        # A match is stored with its names, and the cached content can predate the patch that added an agent or a map.
+        return parse_match(record, await self._catalog.refresh_content()) if has_unknown_content(match) else match
 
     async def get_content(self) -> Content:
         return await self._catalog.get_content()
