@@ -68,6 +68,14 @@ async def add_match_to_act(
     )
 
 
+async def fill_act_names(session: AsyncSession, *, account_id: UUID, content: Content) -> None:
+    """Name the acts that were stored while the content was unavailable or did not list them yet."""
+    for stored_act in await list_acts(session, account_id):
+        if stored_act.name is None and (act := content.acts_by_id.get(stored_act.act_id)):
+            stored_act.name = act.name
+            stored_act.episode_name = act.episode_name
+
+
 async def save_reported_ranks(session: AsyncSession, *, account_id: UUID, ranks: Sequence[ActRank]) -> None:
     if not ranks:
         return

@@ -1,7 +1,7 @@
 """Stores and reads an account's matches."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -20,7 +20,6 @@ from offangle.stats.models import ALL_ACTS, STANDARD_QUEUES, SkippedMatch, Store
 from offangle.stats.schemas import MatchCard, MatchDetailRead, MatchRead, ProviderId, StatsFilter
 from offangle.stats.totals import add_to_totals, is_standard_match
 
-SKIPPED_MATCH_RETRY_DELAY = timedelta(hours=12)
 CURSOR_KEY: TypeAdapter[tuple[datetime, str]] = TypeAdapter(tuple[CursorTime, ProviderId])
 NEWEST_FIRST = (StoredMatch.started_at.desc(), StoredMatch.match_id.desc())
 LIST_COLUMNS = [getattr(StoredMatch, name) for name in MatchRead.model_fields]
@@ -48,10 +47,8 @@ async def save_match(
         await add_to_totals(session, account_id=account_id, match=match, player=player)
 
 
-async def skip_match(session: AsyncSession, *, account_id: UUID, match_id: str, now: datetime) -> None:
-    await session.merge(
-        SkippedMatch(account_id=account_id, match_id=match_id, retry_at=now + SKIPPED_MATCH_RETRY_DELAY)
-    )
+async def skip_match(session: AsyncSession, *, account_id: UUID, match_id: str, retry_at: datetime) -> None:
+    await session.merge(SkippedMatch(account_id=account_id, match_id=match_id, retry_at=retry_at))
 
 
 async def list_unknown_match_ids(

@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from datetime import timedelta
 from typing import Any
 
 import structlog
@@ -13,13 +14,16 @@ from offangle.game_accounts.models import GameAccount
 from offangle.game_accounts.provider_calls import call_provider
 from offangle.game_accounts.service import save_rank_tier
 from offangle.provider.content import Content
-from offangle.provider.errors import MalformedRecordError, OperatorKeyRejectedError, ProviderUnavailableError
+from offangle.provider.errors import MalformedRecordError, ProviderError, ProviderUnavailableError
 from offangle.stats import acts, matches
 from offangle.stats.models import SyncRun
 from offangle.stats.sync_runs import update_run
 
 # One match that keeps failing must not hide the older ones, and an outage must not cost a timeout per match.
 MAX_FAILED_MATCH_COUNT = 3
+# A missing record or an error page can be temporary, while an observer never becomes a player of the match.
+MALFORMED_MATCH_RETRY_DELAY = timedelta(minutes=15)
+OBSERVED_MATCH_RETRY_DELAY = timedelta(days=30)
 
 logger = structlog.get_logger()
 
@@ -71,14 +75,16 @@ class AccountSync:
             self._content = await call_provider(
                 self._context, self._account, lambda provider, _credentials: provider.get_content()
             )
+        async with self._begin_step() as session:
+            await acts.fill_act_names(session, account_id=self._account.id, content=self._content)
 
     async def _fetch_ranks(self) -> None:
         try:
             ranks = await call_provider(
                 self._context, self._account, lambda provider, credentials: provider.get_rank(credentials)
             )
-        except (MalformedRecordError, OperatorKeyRejectedError, ProviderUnavailableError) as error:
-            # Ranks can come from a second supplier with its own key, so their failure does not stop the matches.
+        except ProviderError as error:
+            # Ranks can come from a second supplier with its own key and rate limit, so the matches still sync.
             logger.warning("rank_skipped", account_id=str(self._account.id), error=repr(error))
             return
         async with self._begin_step() as session:
@@ -116,7 +122,8 @@ class AccountSync:
                     session, account_id=self._account.id, match=match, player=player, content=self._content
                 )
             else:
-                await matches.skip_match(session, account_id=self._account.id, match_id=match_id, now=self._context.now)
+                retry_at = self._context.now + (OBSERVED_MATCH_RETRY_DELAY if match else MALFORMED_MATCH_RETRY_DELAY)
+                await matches.skip_match(session, account_id=self._account.id, match_id=match_id, retry_at=retry_at)
 
     async def _save_current_tier(self) -> None:
         async with self._context.create_session.begin() as session:

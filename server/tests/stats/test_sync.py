@@ -1,7 +1,7 @@
 import asyncio
 import gc
 from datetime import timedelta
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, patch
 
 import pytest
 from sqlalchemy import func, select
@@ -86,11 +86,11 @@ async def test_malformed_record_is_logged_and_the_rest_is_stored(sync_matches, p
     assert await count_matches() == 1
 
 
-async def test_malformed_record_is_fetched_again_only_after_12_hours(sync_matches, provider, clock):
+async def test_malformed_record_is_fetched_again_only_after_15_minutes(sync_matches, provider, clock):
     provider.errors_by_match_id["match-0"] = MalformedRecordError()
 
-    for hours in (0, 11, 1):
-        clock.advance(timedelta(hours=hours))
+    for minutes in (0, 14, 1):
+        clock.advance(timedelta(minutes=minutes))
         await sync_matches(build_match())
 
     assert provider.fetched_match_ids == ["match-0", "match-0"]
@@ -100,6 +100,25 @@ async def test_observed_match_has_no_row(sync_matches, get_json):
     await sync_matches(build_match(build_player(player_id="someone else")))
 
     assert (await get_json("matches"))["items"] == []
+
+
+async def test_observed_match_is_not_fetched_again_the_next_day(sync_matches, provider, clock):
+    observed_match = build_match(build_player(player_id="someone else"))
+    await sync_matches(observed_match)
+    clock.advance(timedelta(days=1))
+
+    await sync_matches(observed_match)
+
+    assert provider.fetched_match_ids == ["match-0"]
+
+
+async def test_act_stored_without_content_is_named_by_the_next_sync(sync_matches, provider, get_json):
+    with patch.object(provider, "get_content", side_effect=ProviderUnavailableError):
+        await sync_matches(build_match(act_id="act-2"))
+
+    await sync_matches()
+
+    assert [act["name"] for act in (await get_json("stats"))["acts"]] == ["Act 2"]
 
 
 async def test_failing_match_does_not_hide_older_matches(sync_matches, provider, count_matches, get_json):
@@ -118,7 +137,9 @@ async def test_outage_stops_the_sync_after_three_matches(sync_matches, provider)
     assert provider.fetched_match_ids == ["match-0", "match-1", "match-2"]
 
 
-@pytest.mark.parametrize("error", [ProviderUnavailableError, OperatorKeyRejectedError, MalformedRecordError])
+@pytest.mark.parametrize(
+    "error", [ProviderUnavailableError, OperatorKeyRejectedError, MalformedRecordError, RateLimitedError(60)]
+)
 async def test_rank_failure_does_not_stop_the_matches(sync_matches, provider, count_matches, error):
     provider.get_rank = AsyncMock(side_effect=error)
 
