@@ -72,7 +72,7 @@ class RawMap(CamelCaseModel):
 
 
 def list_entries(model: type[ModelT], record: Any) -> list[ModelT]:
-    return validate_entries(model, validate_record(RawEnvelope, record).data)
+    return list(validate_entries(model, validate_record(RawEnvelope, record).data))
 
 
 def parse_item(entry: RawEntry, item_type: ItemType, accent_colors: AccentColors) -> CatalogItem:

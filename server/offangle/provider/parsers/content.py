@@ -54,7 +54,7 @@ def list_named_entries(entries: list[Any]) -> list[RawEntry]:
 
 def parse_acts(entries: list[Any]) -> list[Act]:
     """The list also holds the episodes, and the current episode is active too."""
-    seasons = validate_entries(RawAct, entries)
+    seasons = list(validate_entries(RawAct, entries))
     names = {season.id: season.name for season in seasons}
     return [
         Act(

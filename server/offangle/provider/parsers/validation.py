@@ -1,5 +1,6 @@
 """Field types shared by the wire formats. Their bounds keep a bad record from failing later, in the database."""
 
+from collections.abc import Iterator
 from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any, TypeVar
 
@@ -62,12 +63,10 @@ def parse_timestamp(milliseconds: int) -> datetime:
     return UNIX_EPOCH + timedelta(milliseconds=milliseconds)
 
 
-def validate_entries(model: type[ModelT], entries: list[Any]) -> list[ModelT]:
-    """Return the valid entries of a list. Malformed ones are logged and skipped."""
-    valid_entries = []
+def validate_entries(model: type[ModelT], entries: list[Any]) -> Iterator[ModelT]:
+    """Yield the valid entries of a list. Malformed ones are logged and skipped."""
     for index, entry in enumerate(entries):
         try:
-            valid_entries.append(validate_record(model, entry))
+            yield validate_record(model, entry)
         except MalformedRecordError as error:
             logger.warning("provider_entry_skipped", index=index, reason=str(error))
-    return valid_entries
