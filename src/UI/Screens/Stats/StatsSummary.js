@@ -9,7 +9,7 @@ import { formatStatsBasis } from 'Utils/matches';
 import { formatNumber, formatPercent } from 'Utils/numbers';
 import { styles } from './styles';
 
-const ACS_AXIS_UNIT = 25;
+const ACS_AXIS_UNIT = 50;
 
 function AcsTrend({ points }) {
     const { t } = useTranslation();

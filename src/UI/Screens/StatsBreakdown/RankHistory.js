@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii } from 'Assets/theme';
-import { HIGHEST_TIER } from 'Constants/ranks';
 import { SectionTitle } from 'UI/Components';
 import { Card, Text } from 'UI/Primitives';
 import { RankEmblem, TrendChart } from 'UI/Widgets';
@@ -10,7 +9,8 @@ import { formatAct } from 'Utils/matches';
 import { formatTier, isRanked } from 'Utils/ranks';
 import { styles } from './styles';
 
-const formatTierTick = (tier) => (tier <= HIGHEST_TIER ? formatTier(tier) : ' ');
+// The axis can extend below Iron or above Radiant. A space keeps that label's height.
+const formatTierTick = (tier) => (isRanked(tier) ? formatTier(tier) : ' ');
 
 /**
  * The rank before each recent competitive match, and the final and peak rank of each act.

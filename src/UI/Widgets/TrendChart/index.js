@@ -6,7 +6,7 @@ import { LinearGradient, Stop } from 'react-native-svg';
 
 import { colors, gradients, MAX_FONT_SCALE } from 'Assets/theme';
 import { Card, FadeIn, Text } from 'UI/Primitives';
-import { computeAxis, SECTION_COUNT } from './axis';
+import { computeAxis } from './axis';
 import { PLOT_HEIGHT, PLOT_MARGIN, styles } from './styles';
 
 // Points between the line's ends and the plot's edges, which keep the last marker whole.
@@ -32,8 +32,8 @@ function Plot({ values, axis, width }) {
             data={values.map((value, index) => ({ value: value - axis.min, hideDataPoint: index < values.length - 1 }))}
             width={width}
             height={PLOT_HEIGHT}
-            maxValue={axis.step * SECTION_COUNT}
-            noOfSections={SECTION_COUNT}
+            maxValue={axis.step * axis.sectionCount}
+            noOfSections={axis.sectionCount}
             spacing={(width - 2 * EDGE_SPACING) / (values.length - 1)}
             initialSpacing={EDGE_SPACING}
             endSpacing={EDGE_SPACING}
