@@ -28,7 +28,7 @@ test('acceptance 5: a match shows its scoreboard, rounds and duels', async ({ ap
 
     await openFirstMatch(page);
     await expect(page.getByLabel(/^You, Halcyon, Jett, ACS \d+, 20 kills, 0 deaths, 5 assists/)).toBeVisible();
-    await expect(page.getByLabel(/, ACS \d+, \d+ kills/)).toHaveCount(10);
+    await expect(page.getByLabel(/, ACS \d+, \d+ kills?,/)).toHaveCount(10);
 
     await page.getByRole('tab', { name: 'Rounds' }).click();
     await expect(page.getByLabel(/^Round \d+, Your team won/)).toHaveCount(13);

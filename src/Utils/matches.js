@@ -24,9 +24,18 @@ export function formatKillLine({ kills, deaths, assists }) {
     return kills === null ? MISSING_VALUE : [kills, deaths, assists].map((count) => formatNumber(count)).join(' / ');
 }
 
-/** "24 kills, 14 deaths, 6 assists", for screen readers. */
+/** "24 kills, 14 deaths, 6 assists", for screen readers. A duel has no `assists`. */
 export function describeKillLine({ kills, deaths, assists }) {
-    return kills === null ? '' : t('matches.killLine', { kills, deaths, assists });
+    if (kills === null) {
+        return '';
+    }
+    return [
+        t('matches.killCount', { count: kills }),
+        t('matches.deathCount', { count: deaths }),
+        assists !== undefined && t('matches.assistCount', { count: assists })
+    ]
+        .filter(Boolean)
+        .join(', ');
 }
 
 function formatScore(ownScore, opponentScore) {

@@ -1,5 +1,5 @@
 import { buildAct, buildMatchCard } from 'Test/statsBuilders';
-import { describeMatch, formatAct, formatMatchScore } from '../matches';
+import { describeKillLine, describeMatch, formatAct, formatMatchScore } from '../matches';
 
 it.each([
     [1, '1st'],
@@ -13,6 +13,13 @@ it('describes an incomplete match without a score or figures', () => {
     const match = buildMatchCard({ result: 'incomplete', map_name: null, team_score: null, kills: null });
 
     expect(describeMatch(match)).toBe('Unknown map, Competitive, Unfinished, Jett');
+});
+
+it.each([
+    [{ kills: 1, deaths: 0, assists: 1 }, '1 kill, 0 deaths, 1 assist'],
+    [{ kills: 4, deaths: 1 }, '4 kills, 1 death']
+])('describes %j as "%s"', (counts, expectedText) => {
+    expect(describeKillLine(counts)).toBe(expectedText);
 });
 
 it('adds the episode to acts of the same name', () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, Text } from 'UI/Primitives';
 import { AgentTile } from 'UI/Widgets';
 import { formatAgent } from 'Utils/game';
-import { formatParticipant } from 'Utils/matches';
+import { describeKillLine, formatParticipant } from 'Utils/matches';
 import { styles } from './styles';
 
 // With more duels, one segment each would be too thin to see.
@@ -43,7 +43,7 @@ export function DuelRow({ duel, highlight }) {
     return (
         <Card
             accessible
-            aria-label={t('matchDetail.duels.rowLabel', { name, agent, kills, deaths })}
+            aria-label={t('matchDetail.duels.rowLabel', { name, agent, killLine: describeKillLine(duel) })}
             style={styles.row}
         >
             <AgentTile agent={duel.agent_name} agentRole={duel.agent_role} size={46} />

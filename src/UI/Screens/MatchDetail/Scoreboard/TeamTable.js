@@ -42,7 +42,11 @@ function PlayerLine({ row, hasAcs, hasTile }) {
     const label = [
         row.placement && t('matches.placement', { count: row.placement, ordinal: true }),
         row.is_self && t('matchDetail.scoreboard.you'),
-        t('matchDetail.scoreboard.rowLabel', { name, agent, acs, killLine: describeKillLine(row), headshotPercent })
+        name,
+        name !== agent && agent,
+        hasAcs && t('matchDetail.scoreboard.acsLabel', { acs }),
+        describeKillLine(row),
+        row.headshot_percent !== null && t('matchDetail.scoreboard.headshotsLabel', { headshotPercent })
     ];
 
     return (

@@ -37,7 +37,7 @@ const buildDuel = (name, kills, deaths) => ({
 it('shows the agent in place of a blank name', async () => {
     await renderMatch(buildMatchDetail({ scoreboard: [buildScoreboardRow({ game_name: '', is_self: false })] }));
 
-    expect(await screen.findByLabelText(/^Jett, Jett, ACS 286/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Jett, ACS 286/)).toBeOnTheScreen();
 });
 
 it('shows a dash for a player without hits', async () => {
