@@ -136,3 +136,21 @@ async def test_only_one_of_two_concurrent_resolutions_applies(author, player, mo
     [case] = await list_cases(moderator, status="resolved")
     outcome = (case["resolution"], case["is_author_banned"], case["content"]["is_hidden"])
     assert outcome in [("banned", True, True), ("dismissed", False, False)]
+
+
+async def test_decision_outlives_its_deleted_moderator(create_player, author, player, moderator):
+    await create_reports([player], "user", author.id)
+    await resolve_only_case(moderator, "dismissed")
+
+    (await moderator.client.delete("/me")).raise_for_status()
+
+    [case] = await list_cases(await create_player(role="moderator"), status="resolved")
+    assert (case["resolution"], case["moderator"]) == ("dismissed", None)
+
+
+async def test_case_is_deleted_with_the_reported_user(author, player, moderator):
+    await create_reports([player], "user", author.id)
+
+    (await author.client.delete("/me")).raise_for_status()
+
+    assert await list_cases(moderator) == []
