@@ -124,6 +124,7 @@ function ConversationContent({
                     {isAtLatest ? null : (
                         <IconButton
                             icon={AltArrowDownIcon}
+                            iconSize={20}
                             label={t('conversation.jumpToLatest')}
                             count={unreadCount}
                             onPress={scrollToLatest}
