@@ -4,6 +4,7 @@ import { LayersIcon } from '@solar-icons/react-native/bold/layers';
 import { VideocameraIcon } from '@solar-icons/react-native/bold/videocamera';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from 'Assets/theme';
 import { useCurrentUser } from 'Queries/currentUser';
 import { ListRow } from 'UI/Components';
 import { Card, Icon } from 'UI/Primitives';
@@ -25,7 +26,7 @@ export function Benefits({ reason }) {
     ];
 
     return (
-        <Card padding={0} style={styles.benefits}>
+        <Card padding={spacing.sm}>
             {benefits.map(({ name, icon, color }) => (
                 <ListRow
                     key={name}

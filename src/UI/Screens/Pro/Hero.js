@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { radii } from 'Assets/theme';
 import { useCurrentUser } from 'Queries/currentUser';
-import { Glow, Gradient, Icon, Text } from 'UI/Primitives';
+import { Gradient, Icon, Text } from 'UI/Primitives';
 import { formatDate } from 'Utils/time';
-import { HERO_ART_SIZE, styles } from './styles';
+import { styles } from './styles';
 
 /** @param {{ isForBoost: boolean }} props */
 export function Hero({ isForBoost }) {
@@ -19,7 +19,6 @@ export function Hero({ isForBoost }) {
     return (
         <View style={styles.hero}>
             <View style={styles.heroArt}>
-                <Glow size={HERO_ART_SIZE} color='pink' opacity={0.5} />
                 <View style={styles.outerRing} />
                 <View style={styles.innerRing} />
                 <View style={styles.emblem}>

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { radii, spacing } from 'Assets/theme';
 import { Button, EmptyState, Screen, ScreenHeader, ScreenScrollView, SectionTitle } from 'UI/Components';
-import { Skeleton } from 'UI/Primitives';
+import { Glow, Skeleton } from 'UI/Primitives';
 import { BoostCard, QueryFallback } from 'UI/Widgets';
 import { Benefits } from './Benefits';
 import { Footer } from './Footer';
 import { Hero } from './Hero';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNotice } from './PurchaseNotice';
-import { styles } from './styles';
+import { HERO_GLOW_SIZE, styles } from './styles';
 import { useProScreen } from './useProScreen';
 
 /** The `reason` param ('accounts', 'video', 'ads' or 'boost') decides what comes first. */
@@ -47,6 +47,7 @@ export function ProScreen({ route }) {
 
     return (
         <Screen>
+            <Glow size={HERO_GLOW_SIZE} color='pink' y='19%' />
             <ScreenHeader
                 backButton='close'
                 trailing={

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from 'Assets/theme';
 
-export const HERO_ART_SIZE = 120;
+const HERO_ART_SIZE = 120;
+export const HERO_GLOW_SIZE = 320;
 
 function createRing(size, borderColor) {
     return { position: 'absolute', width: size, height: size, borderRadius: size / 2, borderWidth: 1, borderColor };
@@ -22,8 +23,7 @@ export const styles = StyleSheet.create({
     innerRing: createRing(100, colors.surfaceSelected),
     emblem: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-8deg' }] },
 
-    benefits: { paddingVertical: spacing.sm },
-    benefit: { minHeight: 0, paddingVertical: spacing.sm },
+    benefit: { minHeight: 0, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
 
     plans: { flexDirection: 'row', gap: spacing.cardGap, marginTop: spacing.sm },
     plan: { flex: 1 },
