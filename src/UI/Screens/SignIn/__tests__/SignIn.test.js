@@ -73,3 +73,32 @@ it.each([
 
     expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
+
+it('starts a session with a passkey', async () => {
+    const { services } = await renderSignIn({
+        'POST /passkey-sign-in-options': { options: {} },
+        'POST /passkey-sessions': { access_token: 'passkey-token' }
+    });
+    services.passkeys.get.mockResolvedValue({ id: 'credential' });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign in with a passkey' }));
+
+    await waitFor(async () => expect(await services.tokenStore.getToken()).toBe('passkey-token'));
+});
+
+it('suggests a code when the phone has no passkey', async () => {
+    const { services } = await renderSignIn({ 'POST /passkey-sign-in-options': { options: {} } });
+    services.passkeys.get.mockRejectedValue({ code: 'passkey_missing_on_device' });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign in with a passkey' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Sign in with an email code/);
+});
+
+it('has no passkey button when the server has no passkey domain', async () => {
+    await renderSignIn({ 'GET /config': { ...buildServerConfig(), is_passkey_available: false } });
+
+    await screen.findByRole('link', { name: 'Terms' });
+
+    expect(screen.queryByRole('button', { name: 'Sign in with a passkey' })).not.toBeOnTheScreen();
+});
