@@ -16,12 +16,17 @@ import {
 } from 'UI/Widgets';
 import { styles } from './styles';
 
-export function CreateProfileScreen() {
+export function CreateProfileScreen({ navigation }) {
     const { t } = useTranslation();
     const { email } = useCurrentUser();
     const form = useProfileForm(null);
     const signOut = useSignOut();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+    function openDeleteAccount() {
+        setIsSignOutOpen(false);
+        navigation.navigate('DeleteAccount');
+    }
 
     return (
         <Screen>
@@ -58,7 +63,14 @@ export function CreateProfileScreen() {
                 isDestructive
                 isPending={signOut.isPending}
                 onConfirm={signOut.mutate}
-            />
+            >
+                <Button
+                    variant='text'
+                    label={t('deleteAccount.title')}
+                    disabled={signOut.isPending}
+                    onPress={openDeleteAccount}
+                />
+            </ConfirmSheet>
         </Screen>
     );
 }

@@ -131,3 +131,12 @@ it('signs out when going back is confirmed', async () => {
 
     await waitFor(() => expect(services.tokenStore.clearToken).toHaveBeenCalled());
 });
+
+it('offers account deletion before a profile exists', async () => {
+    const { onNavigate } = await renderCreateProfile();
+    await pressControl('button', 'Back');
+
+    await pressControl('button', 'Delete account');
+
+    expect(onNavigate).toHaveBeenCalledWith('DeleteAccount', undefined);
+});
