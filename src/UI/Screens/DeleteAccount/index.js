@@ -44,6 +44,10 @@ export function DeleteAccountScreen() {
                     />
                 }
             >
+                <StatusBanner
+                    title={t('deleteAccount.subscriptionTitle')}
+                    message={t('deleteAccount.subscriptionMessage')}
+                />
                 <View style={styles.titles}>
                     <Text role='heading' variant='title'>
                         {t('deleteAccount.heading')}
@@ -60,10 +64,6 @@ export function DeleteAccountScreen() {
                         />
                     ))}
                 </ListGroup>
-                <StatusBanner
-                    title={t('deleteAccount.subscriptionTitle')}
-                    message={t('deleteAccount.subscriptionMessage')}
-                />
             </FormScrollView>
             {isConfirming ? <DeletionSheet onClose={() => setIsConfirming(false)} /> : null}
         </Screen>
