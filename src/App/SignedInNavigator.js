@@ -5,7 +5,7 @@ import { CallProvider } from 'Queries/call';
 import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
 import { useRoomEvents } from 'Queries/roomEvents';
-import { NotificationListener, PurchaseListener } from 'UI/Overlays';
+import { CallStripLayout, NotificationListener, PurchaseListener } from 'UI/Overlays';
 import { useErrorToast } from 'UI/Widgets';
 
 import { HomeTabs } from './HomeTabs';
@@ -48,13 +48,17 @@ function UserNavigator({ hasProfile }) {
     );
 }
 
+function renderScreenLayout({ route, children }) {
+    return <CallStripLayout route={route}>{children}</CallStripLayout>;
+}
+
 function MainNavigator({ initialState }) {
     useChatEvents();
     useRoomEvents();
 
     return (
         <NavigationRoot linking={LINKING} initialState={initialState}>
-            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
                 <Stack.Screen name='Home' component={HomeTabs} />
                 {STACK_ROUTES.map((name) => (
                     <Stack.Screen key={name} name={name} component={getScreen(name)} />
