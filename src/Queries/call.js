@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,15 +71,15 @@ export function CallProvider({ onError, children }) {
     return <CallContext value={value}>{children}</CallContext>;
 }
 
-/** Starts the call once the user is a member of `roomId`. The call outlives the calling component. */
+/** Starts the call once the user is a member of `roomId` and the screen is on top. The call outlives the screen. */
 export function useStartCall(roomId) {
     const { room, setOpenedRoomId } = useContext(CallContext);
-    const isMember = room?.id === roomId;
+    const shouldStart = useIsFocused() && room?.id === roomId;
     useEffect(() => {
-        if (isMember) {
+        if (shouldStart) {
             setOpenedRoomId(roomId);
         }
-    }, [isMember, roomId, setOpenedRoomId]);
+    }, [shouldStart, roomId, setOpenedRoomId]);
 }
 
 /**

@@ -106,11 +106,18 @@ export function useJoinRoom() {
     );
 }
 
-/** Its variable is the room's id. The owner's call closes the room. */
+/** Its variable is the room's id. The owner's request closes the room. */
 export function useLeaveRoom() {
     const api = useApi();
+    const queryClient = useQueryClient();
     return useRoomMutation({
-        mutationFn: (roomId) => api.delete('/rooms/{room_id}/members/me', { params: buildRoomParams(roomId) })
+        mutationFn: (roomId) => api.delete('/rooms/{room_id}/members/me', { params: buildRoomParams(roomId) }),
+        // A call ends with the cached membership, so the microphone closes even if the request fails.
+        async onMutate(roomId) {
+            await queryClient.cancelQueries({ queryKey: ROOMS_KEY });
+            queryClient.setQueryData(getRoomKey(roomId), (room) => room && { ...room, is_member: false });
+            queryClient.setQueryData(OWN_ROOMS_KEY, (rooms) => rooms?.filter(({ id }) => id !== roomId));
+        }
     });
 }
 

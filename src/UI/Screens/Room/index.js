@@ -15,7 +15,7 @@ export function RoomScreen({ route }) {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
     const { query, room } = useRoom(route.params.roomId, { isPolling: isFocused });
-    const exit = useRoomExit(room, { onLeft: () => navigation.isFocused() && navigation.goBack() });
+    const exit = useRoomExit(room, { onLeave: () => navigation.goBack() });
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const openMenu = () => setIsMenuOpen(true);
 
@@ -28,10 +28,6 @@ export function RoomScreen({ route }) {
                     <RoomTags room={room} />
                 </VoiceRoomView>
             );
-        }
-        // The socket can report the user's own departure before the response navigates away.
-        if (exit.isLeaving) {
-            return <ScreenHeader title={room?.name} />;
         }
         if (room?.close_reason || query.error?.status === 404) {
             return <ClosedState room={room} />;

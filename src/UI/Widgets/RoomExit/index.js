@@ -11,10 +11,10 @@ import { useErrorToast } from '../ErrorToast';
  * Leaves a room. Its owner confirms first, because that closes the room.
  *
  * @param {import('Utils/rooms').Room | null | undefined} room
- * @param {{ onLeft?: () => void }} [options]
- * @returns `requestLeave`, `isLeaving`, and the `confirmationSheet` to render.
+ * @param {{ onLeave?: () => void }} [options] `onLeave` does not wait for the server.
+ * @returns `requestLeave`, and the `confirmationSheet` to render.
  */
-export function useRoomExit(room, { onLeft } = {}) {
+export function useRoomExit(room, { onLeave } = {}) {
     const { t } = useTranslation();
     const userId = useCurrentUser().id;
     const leaving = useLeaveRoom();
@@ -23,7 +23,9 @@ export function useRoomExit(room, { onLeft } = {}) {
 
     function leaveRoom() {
         setIsConfirming(false);
-        leaving.mutate(room.id, { onSuccess: () => onLeft?.(), onError: showError });
+        // The callbacks of `mutate` would not run, because the caller unmounts first.
+        leaving.mutateAsync(room.id).catch(showError);
+        onLeave?.();
     }
 
     const confirmationSheet = room && (
@@ -41,7 +43,6 @@ export function useRoomExit(room, { onLeft } = {}) {
 
     return {
         requestLeave: () => (room.owner_id === userId ? setIsConfirming(true) : leaveRoom()),
-        isLeaving: leaving.isPending,
         confirmationSheet
     };
 }
