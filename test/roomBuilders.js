@@ -37,3 +37,14 @@ export function buildRoom({ members = [buildRoomMember(ROOM_OWNER)], ...override
 export function buildRoomPage(items) {
     return { items, next_cursor: null, total_count: items.length };
 }
+
+/** @returns {import('Api/schema').components['schemas']['AudioActivityEvent']} */
+export function buildActivityEvent(overrides) {
+    return {
+        type: 'audio_activity',
+        room_id: 'room-1',
+        connected_ids: ['user-1', 'user-2'],
+        speaker_ids: [],
+        ...overrides
+    };
+}

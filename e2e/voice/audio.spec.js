@@ -93,10 +93,23 @@ test('audio resumes after the socket drops', async ({ room, openApp, openCall })
 
     await socket.disconnect();
     await expect(memberPage.getByText('Audio resumes when the connection is back.')).toBeVisible();
+    await expect(ownerPage.getByRole('button', { name: /^member, .*Not connected$/ })).toBeVisible();
     await expectSilence(ownerPage);
     socket.restore();
 
     await Promise.all([ownerPage, memberPage].map(expectTone));
+    await expect(ownerPage.getByRole('button', { name: /^member, .*Speaking$/ })).toBeVisible();
+});
+
+test('Leave ends the audio although its request fails', async ({ room, openCall }) => {
+    const [ownerPage, memberPage] = await Promise.all([openCall(room.owner), openCall(room.member)]);
+    await expectTone(ownerPage);
+    await memberPage.route('**/members/me', (route) => route.abort());
+
+    await pressButton(memberPage, 'Leave');
+
+    await expectSilence(ownerPage);
+    await expect(memberPage.getByRole('button', { name: /^Return to .*Tap to connect/ })).toBeVisible();
 });
 
 test('a second device takes the audio over', async ({ room, openCall }) => {

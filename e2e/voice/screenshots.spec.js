@@ -1,5 +1,12 @@
 import { saveScreenshot } from '../support/screenshots';
-import { createVoiceRoom, expect, getVisibleText, pressButton, test } from './support/fixtures';
+import {
+    connectSilentParticipant,
+    createVoiceRoom,
+    expect,
+    getVisibleText,
+    pressButton,
+    test
+} from './support/fixtures';
 
 const PLAYERS = [
     { handle: 'smokebreak', avatar: 'hood', rank_tier: 20 },
@@ -18,6 +25,10 @@ test('a voice room', async ({ createPlayer, openCall }) => {
     await muteMember(members[2]);
 
     const ownerPage = await openCall(owner);
+    // The last member stays without audio.
+    for (const member of members.slice(1, -1)) {
+        await connectSilentParticipant(ownerPage, member, roomId);
+    }
     const page = await openCall(members[0], { isMicrophoneDenied: true });
     await expect(getVisibleText(page, /^Speaking$/)).toBeVisible();
     await saveScreenshot(page, 'voice_room_listen_only');
@@ -29,6 +40,10 @@ test('a voice room', async ({ createPlayer, openCall }) => {
 
     await pressButton(ownerPage, 'Minimize');
     await saveScreenshot(ownerPage, 'voice_call_bar');
+
+    await pressButton(ownerPage, 'Chats');
+    await expect(ownerPage.getByRole('button', { name: 'Return to Ascent retake lab, Mic on' })).toBeVisible();
+    await saveScreenshot(ownerPage, 'voice_call_strip');
 });
 
 test('a voice room without audio', async ({ createPlayer, openCall, janus }) => {
@@ -44,4 +59,8 @@ test('a voice room without audio', async ({ createPlayer, openCall, janus }) => 
 
     await pressButton(page, 'Minimize');
     await saveScreenshot(page, 'voice_call_bar_unavailable');
+
+    await pressButton(page, 'Create');
+    await expect(page.getByText('Room name')).toBeVisible();
+    await saveScreenshot(page, 'voice_call_strip_unavailable');
 });

@@ -13,11 +13,11 @@ const RECOVERY_TIMEOUT_MS = 3000;
  * @param {string} options.roomId
  * @param {MediaStream | null} options.microphoneStream Null to only listen.
  * @param {() => void} options.onConnect
- * @param {(userIds: string[]) => void} options.onSpeakersChange
+ * @param {(activity: { connectedIds: string[], speakerIds: string[] }) => void} options.onActivityChange
  * @param {(reason: EndReason) => void} options.onEnd Not called after `close`.
  * @returns {{ close: () => void }}
  */
-export function createAudioConnection({ socket, voice, roomId, microphoneStream, onConnect, onSpeakersChange, onEnd }) {
+export function createAudioConnection({ socket, voice, roomId, microphoneStream, onConnect, onActivityChange, onEnd }) {
     const peerConnection = voice.createPeerConnection();
     const cleanupFunctions = [() => peerConnection.close()];
     let isClosed = false;
@@ -75,7 +75,9 @@ export function createAudioConnection({ socket, voice, roomId, microphoneStream,
             return;
         }
         // Events before the answer belong to the previous connection.
-        subscribeToRoom('speakers', (event) => onSpeakersChange(event.user_ids));
+        subscribeToRoom('audio_activity', (event) =>
+            onActivityChange({ connectedIds: event.connected_ids, speakerIds: event.speaker_ids })
+        );
         subscribeToRoom('audio_hangup', (event) => endConnection(event.is_replaced ? 'replaced' : 'lost'));
         await peerConnection.setRemoteDescription({ type: 'answer', sdp: answer.sdp });
     }

@@ -4,6 +4,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 10000;
 // A network that blocks UDP fails every attempt without an error from the server.
 const FAILURES_UNTIL_UNAVAILABLE = 3;
+const UNKNOWN_ACTIVITY = { connectedIds: null, speakerIds: [] };
 
 /**
  * @typedef {object} CallState
@@ -12,6 +13,7 @@ const FAILURES_UNTIL_UNAVAILABLE = 3;
  * @property {boolean} isListenOnly
  * @property {boolean} isSelfMuted
  * @property {boolean} isSpeakerOn
+ * @property {string[] | null} connectedIds The members who have audio. Null while this device has none.
  * @property {string[]} speakerIds
  */
 
@@ -21,7 +23,7 @@ export const INITIAL_CALL_STATE = {
     isListenOnly: false,
     isSelfMuted: false,
     isSpeakerOn: true,
-    speakerIds: []
+    ...UNKNOWN_ACTIVITY
 };
 
 /**
@@ -61,14 +63,14 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
         disconnect();
         if (reason === 'replaced') {
             releaseDevices();
-            updateState({ status: 'replaced', speakerIds: [] });
+            updateState({ status: 'replaced', ...UNKNOWN_ACTIVITY });
             return;
         }
         retryTimer = setTimeout(connect, Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
         failureCount += 1;
         const isUnavailable =
             socket.isReady() && (reason === 'unavailable' || failureCount >= FAILURES_UNTIL_UNAVAILABLE);
-        updateState({ status: isUnavailable ? 'unavailable' : 'reconnecting', speakerIds: [] });
+        updateState({ status: isUnavailable ? 'unavailable' : 'reconnecting', ...UNKNOWN_ACTIVITY });
     }
 
     function sendMuteState() {
@@ -98,7 +100,7 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
                 failureCount = 0;
                 updateState({ status: 'connected' });
             },
-            onSpeakersChange: (speakerIds) => updateState({ speakerIds }),
+            onActivityChange: updateState,
             onEnd: handleConnectionEnd
         });
         sendMuteState();
@@ -122,7 +124,7 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
     async function start() {
         isOpeningDevices = true;
         disconnect();
-        updateState({ status: 'connecting', speakerIds: [] });
+        updateState({ status: 'connecting', ...UNKNOWN_ACTIVITY });
         await openMicrophone().catch(onError);
         if (!hasEnded) {
             updateState({ isListenOnly: microphoneStream === null });

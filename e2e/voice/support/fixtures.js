@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { API_URL } from '../../support/environment';
 import { test as base, expect } from '../../support/fixtures';
 import { createRoom, joinRoom } from '../../support/rooms';
 import { installAudioProbe } from './audio';
@@ -48,6 +49,34 @@ export async function connectCall(page, options) {
     await installAudioProbe(page, options);
     await page.getByRole('button', { name: /^Return to / }).click();
     await expect(getVisibleText(page, /^Connected · /)).toBeVisible();
+}
+
+/** Makes `player` a silent participant of the relay without their app, for as long as `page` stays loaded. */
+export async function connectSilentParticipant(page, player, roomId) {
+    await page.evaluate(
+        async ({ url, token, offerFields }) => {
+            const peerConnection = new RTCPeerConnection();
+            peerConnection.addTransceiver('audio', { direction: 'recvonly' });
+            const { sdp } = await peerConnection.createOffer();
+            const socket = new WebSocket(url);
+            const sendFrame = (frame) => socket.send(JSON.stringify(frame));
+            socket.onopen = () => sendFrame({ type: 'authenticate', token });
+            await new Promise((resolve, reject) => {
+                const handlers = {
+                    ready: () => sendFrame({ type: 'audio_offer', ...offerFields, sdp }),
+                    ping: () => sendFrame({ type: 'heartbeat' }),
+                    reply: resolve,
+                    error: () => reject(new Error('the server refused audio_offer'))
+                };
+                socket.onmessage = ({ data }) => handlers[JSON.parse(data).type]?.();
+            });
+        },
+        {
+            url: `${API_URL.replace('http', 'ws')}/socket`,
+            token: player.token,
+            offerFields: { room_id: roomId, request_id: 0 }
+        }
+    );
 }
 
 /** The call bar stays mounted under the Room screen, with the same texts. */

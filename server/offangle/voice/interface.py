@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager
+from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
@@ -12,6 +13,14 @@ class InvalidOfferError(VoiceRelayError):
     """The relay cannot negotiate audio from the SDP offer."""
 
 
+@dataclass(frozen=True)
+class AudioActivity:
+    """The users who have an audio connection to a room, and those of them who are speaking."""
+
+    connected_ids: set[UUID]
+    speaker_ids: set[UUID]
+
+
 class Participant(Protocol):
     """One member's audio connection."""
 
@@ -19,8 +28,8 @@ class Participant(Protocol):
     # True once `remove_participant` or a newer connection of the same user has ended this one.
     is_removed: bool
 
-    def watch_speakers(self) -> AsyncIterator[set[UUID]]:
-        """Yield the ids of everyone speaking whenever they change, until the audio connection ends."""
+    def watch_activity(self) -> AsyncIterator[AudioActivity]:
+        """Yield the room's activity at once and whenever it changes, until the audio connection ends."""
 
 
 class VoiceRelay(Protocol):

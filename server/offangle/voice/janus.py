@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from functools import partial
 from uuid import UUID
 
-from offangle.voice.interface import InvalidOfferError, VoiceRelayError
+from offangle.voice.interface import AudioActivity, InvalidOfferError, VoiceRelayError
 from offangle.voice.janus_session import (
     JanusMessage,
     JanusRefusedError,
@@ -60,27 +60,33 @@ class JanusParticipant:
         self.sdp_answer: str = join_reply["jsep"]["sdp"]
         self.is_removed = False
 
-    async def watch_speakers(self) -> AsyncIterator[set[UUID]]:
-        speaker_ids = {UUID(item["id"]) for item in self._initial_participants if item.get("talking")}
-        yield speaker_ids
+    async def watch_activity(self) -> AsyncIterator[AudioActivity]:
+        activity = AudioActivity(
+            connected_ids={self._user_id, *(UUID(item["id"]) for item in self._initial_participants)},
+            speaker_ids={UUID(item["id"]) for item in self._initial_participants if item.get("talking")},
+        )
+        yield activity
         async for message in self._session.read_events():
             data = get_plugin_data(message)
             self.is_removed = data.get("kicked") == str(self._user_id)
             if self.is_removed or message["janus"] in END_EVENTS or data.get("audiobridge") == "destroyed":
                 return
-            previous_ids, speaker_ids = speaker_ids, apply_speaker_event(speaker_ids, data)
-            if speaker_ids != previous_ids:
-                yield speaker_ids
+            previous_activity, activity = activity, apply_activity_event(activity, data)
+            if activity != previous_activity:
+                yield activity
 
 
-def apply_speaker_event(speaker_ids: set[UUID], data: JanusMessage) -> set[UUID]:
+def apply_activity_event(activity: AudioActivity, data: JanusMessage) -> AudioActivity:
+    connected_ids, speaker_ids = activity.connected_ids, activity.speaker_ids
     if data.get("audiobridge") == "talking":
-        return speaker_ids | {UUID(data["id"])}
+        return AudioActivity(connected_ids, speaker_ids | {UUID(data["id"])})
     if data.get("audiobridge") == "stopped-talking":
-        return speaker_ids - {UUID(data["id"])}
+        return AudioActivity(connected_ids, speaker_ids - {UUID(data["id"])})
     if departed_id := data.get("leaving") or data.get("kicked"):
-        return speaker_ids - {UUID(departed_id)}
-    return speaker_ids
+        return AudioActivity(connected_ids - {UUID(departed_id)}, speaker_ids - {UUID(departed_id)})
+    if data.get("audiobridge") == "joined":
+        return AudioActivity(connected_ids | {UUID(item["id"]) for item in data["participants"]}, speaker_ids)
+    return activity
 
 
 async def negotiate_audio(session: JanusSession, room_id: UUID, user_id: UUID, sdp_offer: str) -> JanusMessage:

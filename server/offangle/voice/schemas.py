@@ -31,12 +31,13 @@ class AudioAnswerEvent(Event):
     sdp: str
 
 
-class SpeakersEvent(Event):
-    """Everyone who is speaking. A member who was muted while speaking stays listed until unmuted."""
-
-    type: Literal["speakers"] = "speakers"
+class AudioActivityEvent(Event):
+    type: Literal["audio_activity"] = "audio_activity"
     room_id: UUID
-    user_ids: list[UUID]
+    # A membership outlasts its audio connection after a dropped socket or a restart of the app.
+    connected_ids: list[UUID]
+    # A member who was muted while speaking stays listed until unmuted.
+    speaker_ids: list[UUID]
 
 
 class AudioHangupEvent(Event):

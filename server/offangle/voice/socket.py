@@ -14,7 +14,7 @@ from offangle.realtime.features import SocketFeature
 from offangle.rooms.models import RoomMember
 from offangle.rooms.relay import sync_relay_participant
 from offangle.voice.interface import InvalidOfferError, Participant, VoiceRelayError
-from offangle.voice.schemas import AudioAnswerEvent, AudioHangupEvent, AudioOfferFrame, SpeakersEvent
+from offangle.voice.schemas import AudioActivityEvent, AudioAnswerEvent, AudioHangupEvent, AudioOfferFrame
 
 OFFER_LIMIT = RateLimit("audio_offers", "30/minute")
 CALL_STATE_KEY = "call"
@@ -41,8 +41,9 @@ async def forward_events(
 ) -> None:
     is_replaced = False
     try:
-        async for speaker_ids in participant.watch_speakers():
-            connection.send(SpeakersEvent(room_id=room_id, user_ids=sorted(speaker_ids)))
+        async for activity in participant.watch_activity():
+            connected_ids, speaker_ids = sorted(activity.connected_ids), sorted(activity.speaker_ids)
+            connection.send(AudioActivityEvent(room_id=room_id, connected_ids=connected_ids, speaker_ids=speaker_ids))
         is_replaced = participant.is_removed and await is_voice_member(connection, room_id)
     except Exception:
         logger.exception("relay_events_failed")
@@ -90,7 +91,7 @@ async def sync_call(connection: Connection) -> None:
 
 SOCKET_FEATURE = SocketFeature(
     frame_handlers={AudioOfferFrame: handle_offer},
-    events=[AudioAnswerEvent, SpeakersEvent, AudioHangupEvent],
+    events=[AudioAnswerEvent, AudioActivityEvent, AudioHangupEvent],
     on_heartbeat=sync_call,
     on_disconnect=end_call,
 )

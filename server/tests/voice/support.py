@@ -38,11 +38,11 @@ class FakeParticipant:
         self.is_muted = True
         self.is_removed = False
         # None ends the connection.
-        self.speaker_updates = asyncio.Queue()
+        self.activity_updates = asyncio.Queue()
 
-    async def watch_speakers(self):
-        while (speaker_ids := await self.speaker_updates.get()) is not None:
-            yield speaker_ids
+    async def watch_activity(self):
+        while (activity := await self.activity_updates.get()) is not None:
+            yield activity
 
 
 class FakeVoiceRelay:
@@ -86,7 +86,7 @@ class FakeVoiceRelay:
         self.check_reachable()
         if participant := self.participants.pop((room_id, user_id), None):
             participant.is_removed = True
-            participant.speaker_updates.put_nowait(None)
+            participant.activity_updates.put_nowait(None)
 
     async def close_room(self, room_id):
         self.check_reachable()

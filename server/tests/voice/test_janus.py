@@ -38,7 +38,7 @@ async def wait_until(condition):
 
 async def wait_for_end(participant):
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        async for _ in participant.watch_speakers():
+        async for _ in participant.watch_activity():
             pass
 
 
@@ -93,6 +93,18 @@ async def test_exiting_the_context_frees_the_participant():
         pass
 
     await wait_until(has_no_participants)
+
+
+async def test_activity_follows_another_participants_connection():
+    other_id = uuid4()
+    async with asyncio.timeout(TIMEOUT_SECONDS), relay.join_room(ROOM_ID, USER_ID, SDP_OFFER) as participant:
+        async with relay.join_room(ROOM_ID, other_id, SDP_OFFER):
+            pass
+
+        updates = participant.watch_activity()
+        connected_ids = [(await anext(updates)).connected_ids for _ in range(3)]
+
+    assert connected_ids == [{USER_ID}, {USER_ID, other_id}, {USER_ID}]
 
 
 async def test_second_join_replaces_the_first():

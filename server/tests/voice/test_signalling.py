@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from offangle.voice.interface import AudioActivity
 from offangle.voice.janus import load_voice_relay
 from offangle.voice.tasks import close_orphaned_relay_rooms
 from tests.realtime.support import open_socket
@@ -134,12 +135,17 @@ async def test_second_offer_on_one_socket_sends_no_hangup(socket, room_id):
     assert await socket.drain("audio_hangup") == []
 
 
-async def test_speakers_are_forwarded(socket, relay, room_id, owner, member):
+async def test_audio_activity_is_forwarded(socket, relay, room_id, owner, member):
     await send_offer(socket, room_id)
 
-    relay.get_participant(room_id, member).speaker_updates.put_nowait({owner.user.id})
+    relay.get_participant(room_id, member).activity_updates.put_nowait(AudioActivity({owner.user.id}, {owner.user.id}))
 
-    assert await socket.receive("speakers") == {"type": "speakers", "room_id": room_id, "user_ids": [owner.id]}
+    assert await socket.receive("audio_activity") == {
+        "type": "audio_activity",
+        "room_id": room_id,
+        "connected_ids": [owner.id],
+        "speaker_ids": [owner.id],
+    }
 
 
 async def test_closing_the_socket_disconnects_the_participant(app, relay, room_id, member):

@@ -2,6 +2,7 @@ import { HeadphonesRoundIcon } from '@solar-icons/react-native/outline/headphone
 import { MicrophoneIcon } from '@solar-icons/react-native/outline/microphone';
 import { SoundwaveIcon } from '@solar-icons/react-native/outline/soundwave';
 import { UserRoundedIcon } from '@solar-icons/react-native/outline/user-rounded';
+import { WiFiOffIcon } from '@solar-icons/react-native/outline/wi-fi-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,8 @@ const VOICE_STATES = {
     microphoneOn: { icon: MicrophoneIcon, color: 'textSecondary' },
     muted: { icon: MicrophoneOffIcon, color: 'error', isDimmed: true },
     mutedByOwner: { icon: MicrophoneOffIcon, color: 'error', isDimmed: true },
-    listenOnly: { icon: HeadphonesRoundIcon, color: 'warning' }
+    listenOnly: { icon: HeadphonesRoundIcon, color: 'warning' },
+    disconnected: { icon: WiFiOffIcon, color: 'textMuted', isDimmed: true }
 };
 const SIZES = {
     regular: { avatarSize: 76, minHeight: 188 },

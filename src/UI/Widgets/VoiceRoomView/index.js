@@ -14,7 +14,10 @@ import { CallNotice, getNoticeName } from './CallNotice';
 import { OpenSlotsTile, ParticipantTile } from './ParticipantTile';
 import { styles } from './styles';
 
-function getVoiceState(member, isSpeaking) {
+function getVoiceState(member, { connectedIds, speakerIds }) {
+    if (connectedIds !== null && !connectedIds.includes(member.user.id)) {
+        return 'disconnected';
+    }
     if (member.is_listen_only) {
         return 'listenOnly';
     }
@@ -24,7 +27,7 @@ function getVoiceState(member, isSpeaking) {
     if (member.is_self_muted) {
         return 'muted';
     }
-    return isSpeaking ? 'speaking' : 'microphoneOn';
+    return speakerIds.includes(member.user.id) ? 'speaking' : 'microphoneOn';
 }
 
 /**
@@ -43,7 +46,7 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
     const [selectedUserId, setSelectedUserId] = useState(null);
     useStartCall(room.id);
 
-    const { call, status, speakerIds, isSelfMuted, isListenOnly } = callState;
+    const { call, status, isSelfMuted, isListenOnly } = callState;
     // The user's own tile follows the microphone without waiting for the server.
     const ownState = status === 'replaced' ? null : { is_self_muted: isSelfMuted, is_listen_only: isListenOnly };
     const openSlotCount = room.capacity - room.members.length;
@@ -54,12 +57,11 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
     function renderMember(member) {
         const { user } = member;
         const isCurrentUser = user.id === userId;
-        const isSpeaking = speakerIds.includes(user.id);
         return (
             <View key={user.id} style={styles.cell}>
                 <ParticipantTile
                     user={user}
-                    voiceState={getVoiceState(isCurrentUser ? { ...member, ...ownState } : member, isSpeaking)}
+                    voiceState={getVoiceState(isCurrentUser ? { ...member, ...ownState } : member, callState)}
                     isOwner={user.id === room.owner_id}
                     isCurrentUser={isCurrentUser}
                     size={tileSize}

@@ -3,6 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useStartCall } from 'Queries/call';
 import { pressButton } from 'Test/pressButton';
 import { renderCall } from 'Test/renderCall';
+import { setOnline } from 'Test/renderScreen';
+import { buildActivityEvent, buildRoom, buildRoomPage } from 'Test/roomBuilders';
 
 import { CallBar } from '..';
 
@@ -24,7 +26,7 @@ it('names the speaker', async () => {
     const { socket, connectAudio } = await renderCall(BarOfStartedCall);
     await connectAudio();
 
-    await socket.emit({ type: 'speakers', room_id: 'room-1', user_ids: ['user-2'] });
+    await socket.emit(buildActivityEvent({ speaker_ids: ['user-2'] }));
 
     expect(screen.getByText('smokebreak is speaking')).toBeVisible();
 });
@@ -36,6 +38,30 @@ it('leaves the room', async () => {
     await pressButton('Leave voice room');
 
     await waitFor(() => expect(server.getRequests(route)).toMatchObject([{ pathname: '/rooms/room-1/members/me' }]));
+});
+
+it('closes the microphone on Leave while offline', async () => {
+    const routes = { 'DELETE /rooms/{room_id}/members/me': () => new Promise(() => {}) };
+    const { socket, connectAudio, getMicrophoneTrack } = await renderCall(BarOfStartedCall, { routes });
+    await connectAudio();
+    const track = await getMicrophoneTrack();
+    await socket.disconnect();
+    await setOnline(false);
+
+    await pressButton('Leave voice room');
+
+    await waitFor(() => expect(track.stop).toHaveBeenCalled());
+});
+
+it('says that the membership expired during a disconnection', async () => {
+    const { server, socket, connectAudio } = await renderCall(BarOfStartedCall);
+    await connectAudio();
+    await socket.disconnect();
+    Object.assign(server.routes, { 'GET /me/rooms': buildRoomPage([]), 'GET /rooms/{room_id}': buildRoom() });
+
+    await socket.restore();
+
+    expect(await screen.findByText('You lost your connection to Retake lab.')).toBeOnTheScreen();
 });
 
 it.each([

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from 'Test/builders';
 import { pressButton } from 'Test/pressButton';
 import { renderCall } from 'Test/renderCall';
+import { buildActivityEvent } from 'Test/roomBuilders';
 
 import { VoiceRoomView } from '..';
 
@@ -35,11 +36,19 @@ it('shows Connecting until the audio is connected', async () => {
 it('shows who is speaking, unless they are muted', async () => {
     const { socket } = await renderConnectedRoom();
 
-    await socket.emit({ type: 'speakers', room_id: 'room-1', user_ids: ['user-2'] });
+    await socket.emit(buildActivityEvent({ speaker_ids: ['user-2'] }));
     expect(screen.getByRole('button', { name: 'smokebreak, Host, Gold 2, Speaking' })).toBeVisible();
 
     await socket.emit(buildMuteEvent('user-2', { is_self_muted: true }));
     expect(await screen.findByRole('button', { name: 'smokebreak, Host, Gold 2, Muted' })).toBeVisible();
+});
+
+it('marks a member who has no audio connection', async () => {
+    const { socket } = await renderConnectedRoom();
+
+    await socket.emit(buildActivityEvent({ connected_ids: ['user-1'] }));
+
+    expect(screen.getByRole('button', { name: 'smokebreak, Host, Gold 2, Not connected' })).toBeVisible();
 });
 
 it('disables the microphone track and tells the server on Mute', async () => {
