@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import os
 import signal
 from contextlib import suppress
 from pathlib import Path
@@ -159,6 +160,8 @@ async def test_crash_of_janus_ends_the_participant(janus):
 async def test_request_to_a_frozen_janus_times_out(janus):
     async with open_janus_session(URL, API_SECRET) as session:
         janus.send_signal(signal.SIGSTOP)
+        # The signal stops the threads asynchronously, so one of them could still answer.
+        await asyncio.to_thread(os.waitid, os.P_PID, janus.pid, os.WSTOPPED | os.WNOWAIT)
 
         with pytest.raises(VoiceRelayError, match="TimeoutError"):
             await session.request_plugin({"request": "list"})

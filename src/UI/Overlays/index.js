@@ -1,4 +1,5 @@
 export * from './CallBar';
+export * from './CallStripLayout';
 export * from './NotificationListener';
 export * from './PasskeyOffer';
 export * from './PurchaseListener';
