@@ -27,6 +27,14 @@ export function useRoomEvents() {
         }
     }
 
+    function updateMembers(roomId, getMembers) {
+        updateRoom(roomId, (room) => buildMemberFields(getMembers(room)));
+        // Events are the same for every member, so they cannot carry `has_blocked_member`.
+        if (queryClient.getQueryData(getRoomKey(roomId))?.type === 'voice') {
+            queryClient.invalidateQueries({ queryKey: getRoomKey(roomId) });
+        }
+    }
+
     function refetchRooms() {
         queryClient.invalidateQueries({ queryKey: ROOMS_KEY });
     }
@@ -36,10 +44,10 @@ export function useRoomEvents() {
             refetchRooms();
             return;
         }
-        updateRoom(roomId, (room) => buildMemberFields([...listOtherMembers(room, member.user.id), member]));
+        updateMembers(roomId, (room) => [...listOtherMembers(room, member.user.id), member]);
     });
     useSocketEvent('leave', ({ room_id: roomId, user_id: userId, reason }) => {
-        updateRoom(roomId, (room) => buildMemberFields(listOtherMembers(room, userId)));
+        updateMembers(roomId, (room) => listOtherMembers(room, userId));
         if (userId === ownId) {
             updateRoom(roomId, () => ({
                 is_member: false,

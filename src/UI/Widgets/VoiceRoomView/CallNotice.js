@@ -1,4 +1,5 @@
 import { SmartphoneIcon } from '@solar-icons/react-native/outline/smartphone';
+import { UserBlockRoundedIcon } from '@solar-icons/react-native/outline/user-block-rounded';
 import { VolumeCrossIcon } from '@solar-icons/react-native/outline/volume-cross';
 import { WiFiOffIcon } from '@solar-icons/react-native/outline/wi-fi-off';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,8 @@ const ICONS = {
     unavailable: VolumeCrossIcon,
     reconnecting: WiFiOffIcon,
     mutedByOwner: MicrophoneOffIcon,
-    listenOnly: MicrophoneOffIcon
+    listenOnly: MicrophoneOffIcon,
+    blockedMember: UserBlockRoundedIcon
 };
 
 /**
@@ -35,7 +37,7 @@ export function getNoticeName({ status, isListenOnly, isMutedByOwner }) {
 /**
  * @param {object} props
  * @param {keyof typeof ICONS} props.name
- * @param {() => void} props.onReconnect
+ * @param {() => void} [props.onReconnect]
  */
 export function CallNotice({ name, onReconnect }) {
     const { t } = useTranslation();

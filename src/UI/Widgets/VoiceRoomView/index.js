@@ -91,6 +91,7 @@ export function VoiceRoomView({ room, onLeave, onOpenMenu, children }) {
             <ScrollView indicatorStyle='white' contentContainerStyle={styles.content}>
                 {children}
                 {noticeName ? <CallNotice name={noticeName} onReconnect={call?.reconnect} /> : null}
+                {room.has_blocked_member ? <CallNotice name='blockedMember' /> : null}
                 <View style={styles.grid}>
                     {room.members.map(renderMember)}
                     {openSlotCount > 0 && room.members.length % 2 === 1 ? (

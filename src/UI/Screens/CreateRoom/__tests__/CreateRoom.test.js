@@ -28,6 +28,8 @@ it('creates a room in the player’s region and language, and opens it', async (
     await pressButton('Create room');
 
     await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+    // The navigator updates its removal guard in an effect that can follow the navigation.
+    await act(async () => {});
     const [{ body }] = server.getRequests('POST /rooms');
     expect(onNavigate).toHaveBeenCalledWith('Room', { roomId: body.id });
     expect(body).toMatchObject({

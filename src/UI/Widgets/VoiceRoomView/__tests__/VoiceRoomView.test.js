@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage } from 'Test/builders';
+import { buildPage, buildProfile } from 'Test/builders';
 import { pressButton } from 'Test/pressButton';
 import { renderCall } from 'Test/renderCall';
-import { buildActivityEvent } from 'Test/roomBuilders';
+import { buildActivityEvent, buildRoomMember } from 'Test/roomBuilders';
 
 import { VoiceRoomView } from '..';
 
@@ -49,6 +49,16 @@ it('marks a member who has no audio connection', async () => {
     await socket.emit(buildActivityEvent({ connected_ids: ['user-1'] }));
 
     expect(screen.getByRole('button', { name: 'smokebreak, Host, Gold 2, Not connected' })).toBeVisible();
+});
+
+it('warns when someone whom the user blocked joins', async () => {
+    const { server, socket } = await renderConnectedRoom();
+    const route = 'GET /rooms/{room_id}';
+    server.routes[route] = { ...server.routes[route], has_blocked_member: true };
+
+    await socket.emit({ type: 'join', room_id: 'room-1', member: buildRoomMember(buildProfile({ id: 'user-3' })) });
+
+    expect(await screen.findByText('Someone you blocked is here')).toBeVisible();
 });
 
 it('disables the microphone track and tells the server on Mute', async () => {
