@@ -7,6 +7,7 @@ import { useBottomInset } from '../Screen';
 import { useRefreshControl } from '../ScreenScrollView/useRefreshControl';
 import { LoadMoreFooter } from './LoadMoreFooter';
 import { styles } from './styles';
+import { useGuardedCell } from './useGuardedCell';
 
 // FlashList's default would leave newly prepended items hidden above the viewport.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -36,6 +37,7 @@ const getItemId = (item) => String(item.id);
  * @param {import('react-native').ViewStyle} [props.contentContainerStyle]
  */
 export function PagedList({
+    data,
     header,
     empty,
     footer,
@@ -51,6 +53,7 @@ export function PagedList({
 }) {
     const paddingBottom = useBottomInset() + spacing.xl;
     const refreshControl = useRefreshControl(onRefresh);
+    const Cell = useGuardedCell(data.length);
     const renderSeparator = useCallback(() => <View style={{ height: gap }} />, [gap]);
 
     function handleEndReached() {
@@ -61,7 +64,9 @@ export function PagedList({
 
     return (
         <FlashList
+            data={data}
             keyExtractor={getItemId}
+            CellRendererComponent={Cell}
             ItemSeparatorComponent={renderSeparator}
             ListHeaderComponent={header}
             ListEmptyComponent={empty}

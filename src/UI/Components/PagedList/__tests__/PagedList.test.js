@@ -51,6 +51,14 @@ it('shows the empty element without items', async () => {
     expect(screen.getByRole('heading', { name: 'Couldn’t load this' })).toBeOnTheScreen();
 });
 
+it('ignores a layout event of a row that has been removed', async () => {
+    await renderList();
+    const { onLayout } = screen.UNSAFE_root.find(({ props }) => props.index === 0 && props.onLayout).children[0].props;
+    screen.rerender(<PagedList data={[]} renderItem={() => null} />);
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+});
+
 it('spins until the refresh settles', async () => {
     let resolveRefresh;
     await renderList({ onRefresh: () => new Promise((resolve) => (resolveRefresh = resolve)) });
