@@ -9,7 +9,8 @@ from offangle.billing.settlement import get_verifier, settle_receipt
 from offangle.core.dependencies import Context, DatabaseSession
 from offangle.core.rate_limits import RateLimit
 
-RECEIPT_LIMIT = RateLimit("receipts", "30/minute;300/day")
+# The app resends a receipt throughout a store outage, so a daily limit would delay a paid purchase by up to a day.
+RECEIPT_LIMIT = RateLimit("receipts", "30/minute;300/hour")
 
 router = APIRouter(tags=["billing"])
 

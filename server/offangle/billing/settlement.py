@@ -38,12 +38,9 @@ def get_verifier(context: AppContext) -> PurchaseVerifier:
 async def verify_receipt(context: AppContext, receipt: str) -> Sequence[StoreTransaction]:
     try:
         async with asyncio.timeout(VERIFICATION_TIMEOUT_SECONDS):
-            transactions = await get_verifier(context).verify(receipt)
+            return await get_verifier(context).verify(receipt)
     except (VerifierUnavailableError, TimeoutError) as error:
         raise UnavailableError("verification_unavailable", "the app store did not answer") from error
-    if not transactions:
-        raise InvalidInputError("receipt_invalid", "the app store does not recognize the receipt")
-    return transactions
 
 
 def compute_backoff(elapsed: timedelta) -> timedelta:
@@ -125,9 +122,10 @@ async def apply_transactions(
     return purchases[-1], BillingChangedEvent(updated_purchases=updated_purchases) if has_changed else None
 
 
-async def settle_receipt(context: AppContext, user_id: UUID, receipt: str) -> Purchase:
-    """Verify `receipt`, apply what changed since its last verification, and return its newest purchase."""
-    transactions = await verify_receipt(context, receipt)
+async def settle_transactions(
+    context: AppContext, user_id: UUID, receipt: str, transactions: Sequence[StoreTransaction]
+) -> Purchase:
+    """Apply what changed since the last verification of `receipt`, and return its newest purchase."""
     async with context.create_session.begin() as session:
         user = await session.get(User, user_id, with_for_update={"key_share": True})
         if user is None:
@@ -136,3 +134,10 @@ async def settle_receipt(context: AppContext, user_id: UUID, receipt: str) -> Pu
     if event:
         await publish_event(context, [user_id], event)
     return purchase
+
+
+async def settle_receipt(context: AppContext, user_id: UUID, receipt: str) -> Purchase:
+    transactions = await verify_receipt(context, receipt)
+    if not transactions:
+        raise InvalidInputError("receipt_invalid", "the app store does not recognize the receipt")
+    return await settle_transactions(context, user_id, receipt, transactions)

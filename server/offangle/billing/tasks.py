@@ -5,8 +5,9 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import select, update
 
-from offangle.billing.models import Purchase
-from offangle.billing.settlement import settle_receipt
+from offangle.billing.interface import StoreTransaction
+from offangle.billing.models import Purchase, PurchaseStatus
+from offangle.billing.settlement import settle_transactions, verify_receipt
 from offangle.core.context import AppContext
 from offangle.core.errors import ApiError
 from offangle.core.jobs import Job
@@ -34,8 +35,12 @@ async def claim_due_purchases(context: AppContext) -> Sequence[Purchase]:
 async def recheck_purchase(context: AppContext, purchase: Purchase) -> None:
     if purchase.user_id is None:
         return
+    # Stands for a receipt that the store no longer recognizes. It ends a pending purchase, which would otherwise block
+    # the user's next checkout forever, and leaves a paid one as it is.
+    failed_transaction = StoreTransaction(purchase.transaction_id, purchase.product, PurchaseStatus.FAILED)
     try:
-        await settle_receipt(context, purchase.user_id, purchase.receipt)
+        transactions = await verify_receipt(context, purchase.receipt) or [failed_transaction]
+        await settle_transactions(context, purchase.user_id, purchase.receipt, transactions)
     except ApiError as error:
         logger.warning("purchase_recheck_failed", purchase_id=str(purchase.id), code=error.code)
 

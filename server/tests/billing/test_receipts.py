@@ -148,3 +148,30 @@ async def test_recheck_during_a_store_outage_is_repeated_later(store, player, co
     await recheck_purchases(context)
 
     assert await get_pro_until(player) == clock.now + timedelta(days=31)
+
+
+async def test_recheck_fails_a_pending_purchase_that_the_store_no_longer_recognizes(store, player, context, clock):
+    await fake.save_transactions(context.redis, await store.purchase(player, "pro_month", "pending"), [])
+    clock.advance(timedelta(minutes=1))
+
+    await recheck_purchases(context)
+
+    assert (await player.client.get("/me/billing")).json()["pending_products"] == []
+
+
+async def test_recheck_keeps_a_paid_purchase_that_the_store_no_longer_recognizes(store, player, context, clock):
+    await fake.save_transactions(context.redis, await store.purchase(player, "pro_month"), [])
+    clock.advance(timedelta(days=1))
+
+    await recheck_purchases(context)
+
+    assert await get_pro_until(player) == clock.now + timedelta(days=30)
+
+
+async def test_unrecognized_receipt_is_not_rechecked_after_the_renewal_window(store, player, context, session, clock):
+    await fake.save_transactions(context.redis, await store.purchase(player, "pro_month"), [])
+    clock.advance(timedelta(days=91))
+
+    await recheck_purchases(context)
+
+    assert (await session.scalars(select(Purchase.next_check_at))).all() == [None]
