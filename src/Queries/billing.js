@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useApi } from 'Api/ApiContext';
@@ -7,7 +7,6 @@ import { useServices } from 'Services';
 
 import { useIsOnline } from './connectivity';
 import { CURRENT_USER_KEY, useCurrentUser, useCurrentUserQuery } from './currentUser';
-import { PLAYERS_KEY } from './players';
 import { PERSISTED } from './queryClient';
 import { listUnsentPurchases, submitPurchase } from './receipts';
 
@@ -17,6 +16,7 @@ import { listUnsentPurchases, submitPurchase } from './receipts';
 export const BOOST_PRODUCT = 'boost_24h';
 
 const BILLING_STATUS_KEY = ['billingStatus'];
+const CHECKOUT_KEY = ['checkout'];
 const UNSENT_PURCHASES_KEY = ['unsentPurchases'];
 // The hours that an extension gains grow while a boost runs.
 const BOOST_REFETCH_INTERVAL_MS = 5 * 60000;
@@ -64,7 +64,6 @@ export function useOpenPurchases() {
 }
 
 function invalidateEntitlements(queryClient) {
-    queryClient.invalidateQueries({ queryKey: PLAYERS_KEY });
     return Promise.all(
         [CURRENT_USER_KEY, BILLING_STATUS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))
     );
@@ -79,14 +78,24 @@ async function invalidateAfterSubmission(queryClient, isAcknowledged) {
     await queryClient.invalidateQueries({ queryKey: UNSENT_PURCHASES_KEY });
 }
 
+/** The product whose checkout is running, or null. A checkout continues after its screen has closed. */
+export function useCheckoutProduct() {
+    const products = useMutationState({
+        filters: { mutationKey: CHECKOUT_KEY, status: 'pending' },
+        select: ({ state }) => state.variables
+    });
+    return products[0] ?? null;
+}
+
 /** The mutation takes a product, and resolves to its Purchase, or to `{ status: 'cancelled' | 'unsent' }`. */
-export function usePurchase() {
+export function usePurchase({ onSuccess }) {
     const api = useApi();
     const { billing } = useServices();
     const userId = useCurrentUser().id;
     const queryClient = useQueryClient();
 
     return useMutation({
+        mutationKey: CHECKOUT_KEY,
         mutationFn: async (product) => {
             await api.post('/checkouts', { body: { product } });
             const storePurchase = await billing.purchase(product);
@@ -97,6 +106,7 @@ export function usePurchase() {
         },
         // A retry would open the store's payment sheet again.
         retry: false,
+        onSuccess,
         onSettled: (result, error) => invalidateAfterSubmission(queryClient, !error && result.status !== 'unsent')
     });
 }
@@ -154,7 +164,7 @@ function useResubmitPurchases({ onUpdate, onError }) {
 }
 
 function useRefetchOnProExpiry() {
-    const { data: user, dataUpdatedAt, refetch } = useCurrentUserQuery();
+    const { data: user, dataUpdatedAt, errorUpdatedAt, refetch } = useCurrentUserQuery();
     const proUntil = user.is_pro ? user.pro_until : null;
 
     useEffect(() => {
@@ -164,7 +174,7 @@ function useRefetchOnProExpiry() {
         const delayMs = Math.min(Math.max(new Date(proUntil) - Date.now(), MIN_EXPIRY_DELAY_MS), MAX_EXPIRY_DELAY_MS);
         const timer = setTimeout(() => refetch(), delayMs);
         return () => clearTimeout(timer);
-    }, [proUntil, dataUpdatedAt, refetch]);
+    }, [proUntil, dataUpdatedAt, errorUpdatedAt, refetch]);
 }
 
 /**

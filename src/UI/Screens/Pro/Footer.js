@@ -61,7 +61,7 @@ export function Footer({ screen, isSecondary, children }) {
                 <Button
                     variant={variant}
                     label={t(`pro.plans.${selectedPlan.product}.action`, { price: selectedPlan.displayPrice })}
-                    isLoading={screen.purchasingProduct === selectedPlan.product}
+                    isLoading={screen.checkoutProduct === selectedPlan.product}
                     disabled={!screen.canStart || screen.isWaitingForPro}
                     onPress={() => screen.purchase(selectedPlan.product)}
                 />

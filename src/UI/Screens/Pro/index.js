@@ -26,7 +26,7 @@ export function ProScreen({ route }) {
         <BoostCard
             price={boostPlan.displayPrice}
             {...(isForBoost && { variant: 'primary' })}
-            isLoading={screen.purchasingProduct === boostPlan.product}
+            isLoading={screen.checkoutProduct === boostPlan.product}
             disabled={!screen.canStart}
             onPress={() => screen.purchase(boostPlan.product)}
         />
@@ -63,7 +63,7 @@ export function ProScreen({ route }) {
                 }
             />
             <ScreenScrollView gap={spacing.lg} contentContainerStyle={styles.content}>
-                <Hero isForBoost={isForBoost} />
+                <Hero isForBoost={isForBoost} hasNotice={screen.notice !== null} />
                 {isForBoost ? (
                     <>
                         {boostOffer}

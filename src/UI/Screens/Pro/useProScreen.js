@@ -1,23 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BOOST_PRODUCT, useOpenPurchases, usePlans, usePurchase, useRestorePurchases } from 'Queries/billing';
+import {
+    BOOST_PRODUCT,
+    useCheckoutProduct,
+    useOpenPurchases,
+    usePlans,
+    usePurchase,
+    useRestorePurchases
+} from 'Queries/billing';
 import { useIsOnline } from 'Queries/connectivity';
 import { useCurrentUser } from 'Queries/currentUser';
 import { useToast } from 'UI/Components';
 import { useErrorToast, usePurchaseToast } from 'UI/Widgets';
 
 const PRO_PRODUCTS = ['pro_year', 'pro_month'];
+const TOAST_STATUSES = ['paid', 'refunded'];
 const FINAL_NOTICES = ['cancelled', 'failed'];
 
 function getNotice({ purchaseMutation, openPurchases, isOnline }) {
+    if (!isOnline && openPurchases.length === 0) {
+        return 'offline';
+    }
     if (purchaseMutation.isError) {
         return 'error';
     }
     if (FINAL_NOTICES.includes(purchaseMutation.data?.status)) {
         return purchaseMutation.data.status;
     }
-    return openPurchases[0]?.status ?? (isOnline ? null : 'offline');
+    return openPurchases[0]?.status ?? null;
 }
 
 export function useProScreen() {
@@ -28,18 +39,15 @@ export function useProScreen() {
     const isOnline = useIsOnline();
     const plansQuery = usePlans();
     const openPurchases = useOpenPurchases();
-    const purchaseMutation = usePurchase();
+    const checkoutProduct = useCheckoutProduct();
+    const purchaseMutation = usePurchase({
+        onSuccess: (result) => TOAST_STATUSES.includes(result.status) && showPurchaseToast(result)
+    });
     const restoreMutation = useRestorePurchases();
     const [selectedProduct, selectProduct] = useState(null);
 
     const findPlan = (product) => plansQuery.data?.find((plan) => plan.product === product);
     const proPlans = PRO_PRODUCTS.map(findPlan).filter(Boolean);
-
-    function purchase(product) {
-        purchaseMutation.mutate(product, {
-            onSuccess: (result) => ['paid', 'refunded'].includes(result.status) && showPurchaseToast(result)
-        });
-    }
 
     function restore() {
         purchaseMutation.reset();
@@ -62,13 +70,13 @@ export function useProScreen() {
         boostPlan: findPlan(BOOST_PRODUCT),
         selectedPlan: findPlan(selectedProduct) ?? proPlans[0],
         selectProduct,
-        canStart: isOnline && !purchaseMutation.isPending && !restoreMutation.isPending,
+        canStart: isOnline && !checkoutProduct && !restoreMutation.isPending,
         isWaitingForPro: openPurchases.some(({ product }) => PRO_PRODUCTS.includes(product)),
-        purchasingProduct: purchaseMutation.isPending ? purchaseMutation.variables : null,
+        checkoutProduct,
         isRestoring: restoreMutation.isPending,
         notice: getNotice({ purchaseMutation, openPurchases, isOnline }),
         error: purchaseMutation.error,
-        purchase,
+        purchase: purchaseMutation.mutate,
         restore
     };
 }

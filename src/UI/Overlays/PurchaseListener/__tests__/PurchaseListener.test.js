@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createNetworkError } from 'Api/ApiError';
 import { listUnsentPurchases, submitPurchase } from 'Queries/receipts';
 import { buildCurrentUser } from 'Test/builders';
+import { buildErrorResponse } from 'Test/fakeServer';
 import { renderScreen } from 'Test/renderScreen';
 import { Ad, ProPromotion } from 'UI/Widgets';
 import { PurchaseListener } from '..';
@@ -39,4 +40,41 @@ it('removes the ad when a pending payment for Pro settles', async () => {
 
     await waitFor(() => expect(screen.queryByText('Ad')).toBeNull());
     expect(screen.getByText('Welcome to Offangle Pro.')).toBeOnTheScreen();
+});
+
+describe('when Pro expires with the app open', () => {
+    const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+    let server;
+
+    beforeEach(async () => {
+        jest.useFakeTimers({ now: new Date('2030-01-01T12:00:00Z') });
+        const user = buildCurrentUser({ is_pro: true, pro_until: '2030-01-01T12:01:00Z' });
+        const result = await renderScreen(ListenerWithAd, { user, services: { AdSlot: ProPromotion } });
+        server = result.server;
+        // A reconnection refetches the user too.
+        await result.socket.disconnect();
+        await advanceTime(1000);
+    });
+
+    afterEach(() => jest.useRealTimers());
+
+    it('shows the ad again', async () => {
+        server.routes['GET /me'] = buildCurrentUser();
+        await advanceTime(50000);
+        expect(screen.queryByText('Ad')).toBeNull();
+
+        await advanceTime(10000);
+
+        expect(await screen.findByText('Ad')).toBeOnTheScreen();
+    });
+
+    it('asks the server again after a failed refetch', async () => {
+        server.routes['GET /me'] = buildErrorResponse(503, 'unknown');
+        await advanceTime(65000);
+        server.routes['GET /me'] = buildCurrentUser();
+
+        await advanceTime(30000);
+
+        expect(await screen.findByText('Ad')).toBeOnTheScreen();
+    });
 });

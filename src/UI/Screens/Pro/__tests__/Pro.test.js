@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { listUnsentPurchases } from 'Queries/receipts';
 import { buildBillingStatus, PLANS } from 'Test/billingBuilders';
@@ -7,13 +8,24 @@ import { buildCurrentUser } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
 import { pressButton } from 'Test/pressButton';
 import { renderScreen, setOnline } from 'Test/renderScreen';
+import { Button } from 'UI/Components';
 import { ProScreen } from '..';
 
 const BUY_YEARLY = 'Get Pro for €29.99 a year';
 const PRO_USER = buildCurrentUser({ is_pro: true, pro_until: '2099-03-04T12:00:00Z' });
 
-async function renderPro({ routes, billing, ...options } = {}) {
-    const result = await renderScreen(ProScreen, {
+function ReopenableProScreen(props) {
+    const [openCount, setOpenCount] = useState(1);
+    return (
+        <>
+            <ProScreen key={openCount} {...props} />
+            <Button label='Reopen' onPress={() => setOpenCount(openCount + 1)} />
+        </>
+    );
+}
+
+async function renderPro({ Component = ProScreen, routes, billing, ...options } = {}) {
+    const result = await renderScreen(Component, {
         routes: { 'GET /me/billing': buildBillingStatus(), 'POST /checkouts': null, ...routes },
         services: {
             billing: {
@@ -56,6 +68,31 @@ it('offers no second purchase while a payment is pending', async () => {
 
     expect(await screen.findByText('Waiting for your payment')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: BUY_YEARLY })).toBeDisabled();
+});
+
+describe('a checkout whose screen was closed and reopened', () => {
+    let resolvePurchase;
+
+    beforeEach(async () => {
+        const storePurchase = new Promise((resolve) => (resolvePurchase = resolve));
+        await renderPro({
+            Component: ReopenableProScreen,
+            billing: { purchase: () => storePurchase },
+            routes: { 'POST /purchases': { product: 'boost_24h', status: 'paid' } }
+        });
+        await pressButton('Boost for €1.49');
+        await pressButton('Reopen');
+    });
+
+    it('cannot be started a second time', async () => {
+        expect(await screen.findByRole('button', { name: 'Boost for €1.49' })).toBeDisabled();
+    });
+
+    it('announces its payment', async () => {
+        await act(async () => resolvePurchase({ product: 'boost_24h', receipt: 'receipt-1' }));
+
+        expect(await screen.findByText('Boost purchased.')).toBeOnTheScreen();
+    });
 });
 
 it('says that a payment failed', async () => {
@@ -108,6 +145,16 @@ it('disables buying while offline', async () => {
     await setOnline(false);
 
     expect(screen.getByRole('button', { name: BUY_YEARLY })).toBeDisabled();
+});
+
+it('replaces the last outcome with the offline notice', async () => {
+    await renderPro({ billing: { purchase: async () => null } });
+    await pressButton(BUY_YEARLY);
+    await screen.findByText('Purchase cancelled');
+
+    await setOnline(false);
+
+    expect(screen.getByText('Reconnect to buy or restore.')).toBeOnTheScreen();
 });
 
 it('restores the accepted purchases although another is refused', async () => {
