@@ -87,14 +87,14 @@ export function useCheckoutProduct() {
     return products[0] ?? null;
 }
 
-/** The mutation takes a product, and resolves to its Purchase, or to `{ status: 'cancelled' | 'unsent' }`. */
+/** `startCheckout` takes a product. The mutation resolves to its Purchase, or to `{ status: 'cancelled' | 'unsent' }`. */
 export function usePurchase({ onSuccess }) {
     const api = useApi();
     const { billing } = useServices();
     const userId = useCurrentUser().id;
     const queryClient = useQueryClient();
 
-    return useMutation({
+    const mutation = useMutation({
         mutationKey: CHECKOUT_KEY,
         mutationFn: async (product) => {
             await api.post('/checkouts', { body: { product } });
@@ -109,6 +109,15 @@ export function usePurchase({ onSuccess }) {
         onSuccess,
         onSettled: (result, error) => invalidateAfterSubmission(queryClient, !error && result.status !== 'unsent')
     });
+
+    function startCheckout(product) {
+        // The second tap of a double tap can arrive before the button is rendered as disabled.
+        if (queryClient.isMutating({ mutationKey: CHECKOUT_KEY }) === 0) {
+            mutation.mutate(product);
+        }
+    }
+
+    return { mutation, startCheckout };
 }
 
 /**

@@ -63,7 +63,7 @@ export function Footer({ screen, isSecondary, children }) {
                     label={t(`pro.plans.${selectedPlan.product}.action`, { price: selectedPlan.displayPrice })}
                     isLoading={screen.checkoutProduct === selectedPlan.product}
                     disabled={!screen.canStart || screen.isWaitingForPro}
-                    onPress={() => screen.purchase(selectedPlan.product)}
+                    onPress={() => screen.startCheckout(selectedPlan.product)}
                 />
             ) : null}
             {isPro || selectedPlan ? (

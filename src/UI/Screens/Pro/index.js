@@ -28,7 +28,7 @@ export function ProScreen({ route }) {
             {...(isForBoost && { variant: 'primary' })}
             isLoading={screen.checkoutProduct === boostPlan.product}
             disabled={!screen.canStart}
-            onPress={() => screen.purchase(boostPlan.product)}
+            onPress={() => screen.startCheckout(boostPlan.product)}
         />
     ) : null;
 

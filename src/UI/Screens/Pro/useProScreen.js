@@ -40,7 +40,7 @@ export function useProScreen() {
     const plansQuery = usePlans();
     const openPurchases = useOpenPurchases();
     const checkoutProduct = useCheckoutProduct();
-    const purchaseMutation = usePurchase({
+    const { mutation: purchaseMutation, startCheckout } = usePurchase({
         onSuccess: (result) => TOAST_STATUSES.includes(result.status) && showPurchaseToast(result)
     });
     const restoreMutation = useRestorePurchases();
@@ -76,7 +76,7 @@ export function useProScreen() {
         isRestoring: restoreMutation.isPending,
         notice: getNotice({ purchaseMutation, openPurchases, isOnline }),
         error: purchaseMutation.error,
-        purchase: purchaseMutation.mutate,
+        startCheckout,
         restore
     };
 }

@@ -70,6 +70,17 @@ it('offers no second purchase while a payment is pending', async () => {
     expect(await screen.findByRole('button', { name: BUY_YEARLY })).toBeDisabled();
 });
 
+it('opens the store once for a double tap', async () => {
+    const { services } = await renderPro({ routes: { 'POST /purchases': { product: 'pro_year', status: 'failed' } } });
+    const button = await screen.findByRole('button', { name: BUY_YEARLY });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByText('Payment didn’t go through');
+    expect(services.billing.purchase).toHaveBeenCalledTimes(1);
+});
+
 describe('a checkout whose screen was closed and reopened', () => {
     let resolvePurchase;
 
