@@ -15,8 +15,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallBar, PasskeyOffer, TabBar } from 'UI/Overlays';
 import { Icon } from 'UI/Primitives';
-
-import { getScreen } from './screens';
+import { FeedScreen, FindDuoScreen, ProfileScreen, RoomsScreen, StatsScreen, StoreScreen } from 'UI/Screens';
 
 const Tab = createBottomTabNavigator();
 
@@ -25,20 +24,20 @@ function createTabIcon(idleIcon, selectedIcon) {
 }
 
 const TABS = [
-    { name: 'Store', component: getScreen('Store'), tabBarIcon: createTabIcon(ShopIcon, ShopBoldIcon) },
-    { name: 'Stats', component: getScreen('Stats'), tabBarIcon: createTabIcon(ChartSquareIcon, ChartSquareBoldIcon) },
-    { name: 'Feed', component: getScreen('Feed'), tabBarIcon: createTabIcon(FireIcon, FireBoldIcon) },
+    { name: 'Store', component: StoreScreen, tabBarIcon: createTabIcon(ShopIcon, ShopBoldIcon) },
+    { name: 'Stats', component: StatsScreen, tabBarIcon: createTabIcon(ChartSquareIcon, ChartSquareBoldIcon) },
+    { name: 'Feed', component: FeedScreen, tabBarIcon: createTabIcon(FireIcon, FireBoldIcon) },
     {
         name: 'FindDuo',
-        component: getScreen('FindDuo'),
+        component: FindDuoScreen,
         tabBarIcon: createTabIcon(UsersGroupRoundedIcon, UsersGroupRoundedBoldIcon)
     },
     {
         name: 'Rooms',
-        component: getScreen('Rooms'),
+        component: RoomsScreen,
         tabBarIcon: createTabIcon(HeadphonesRoundIcon, HeadphonesRoundBoldIcon)
     },
-    { name: 'Profile', component: getScreen('Profile'), tabBarIcon: createTabIcon(UserCircleIcon, UserCircleBoldIcon) }
+    { name: 'Profile', component: ProfileScreen, tabBarIcon: createTabIcon(UserCircleIcon, UserCircleBoldIcon) }
 ];
 
 function renderTabBar(props) {

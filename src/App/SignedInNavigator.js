@@ -6,13 +6,14 @@ import { useChatEvents } from 'Queries/chats';
 import { useCurrentUserQuery } from 'Queries/currentUser';
 import { useRoomEvents } from 'Queries/roomEvents';
 import { CallStripLayout, NotificationListener, PurchaseListener } from 'UI/Overlays';
+import { CreateProfileScreen, DeleteAccountScreen } from 'UI/Screens';
 import { useErrorToast } from 'UI/Widgets';
 
 import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
 import { NavigationRoot, Stack, STACK_OPTIONS } from './NavigationRoot';
-import { getScreen, STACK_ROUTES } from './screens';
 import { SessionLoadingScreen } from './SessionLoadingScreen';
+import { STACK_SCREENS } from './stackScreens';
 
 const ONBOARDING_STATE = { routes: [{ name: 'Home' }, { name: 'LinkAccount', params: { isOnboarding: true } }] };
 
@@ -33,8 +34,8 @@ function UserNavigator({ hasProfile }) {
         return (
             <NavigationRoot key='onboarding'>
                 <Stack.Navigator screenOptions={STACK_OPTIONS}>
-                    <Stack.Screen name='CreateProfile' component={getScreen('CreateProfile')} />
-                    <Stack.Screen name='DeleteAccount' component={getScreen('DeleteAccount')} />
+                    <Stack.Screen name='CreateProfile' component={CreateProfileScreen} />
+                    <Stack.Screen name='DeleteAccount' component={DeleteAccountScreen} />
                 </Stack.Navigator>
             </NavigationRoot>
         );
@@ -60,8 +61,8 @@ function MainNavigator({ initialState }) {
         <NavigationRoot linking={LINKING} initialState={initialState}>
             <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
                 <Stack.Screen name='Home' component={HomeTabs} />
-                {STACK_ROUTES.map((name) => (
-                    <Stack.Screen key={name} name={name} component={getScreen(name)} />
+                {Object.entries(STACK_SCREENS).map(([name, component]) => (
+                    <Stack.Screen key={name} name={name} component={component} />
                 ))}
             </Stack.Navigator>
             <NotificationListener />

@@ -1,12 +1,13 @@
+import { SignInScreen, VerifyCodeScreen } from 'UI/Screens';
+
 import { NavigationRoot, Stack, STACK_OPTIONS } from './NavigationRoot';
-import { getScreen } from './screens';
 
 export function SignedOutNavigator() {
     return (
         <NavigationRoot>
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
-                <Stack.Screen name='SignIn' component={getScreen('SignIn')} />
-                <Stack.Screen name='VerifyCode' component={getScreen('VerifyCode')} />
+                <Stack.Screen name='SignIn' component={SignInScreen} />
+                <Stack.Screen name='VerifyCode' component={VerifyCodeScreen} />
             </Stack.Navigator>
         </NavigationRoot>
     );

@@ -1,0 +1,35 @@
+import * as Screens from 'UI/Screens';
+
+/** The screens that open above the home tabs, by route name. */
+export const STACK_SCREENS = {
+    About: Screens.AboutScreen,
+    BlockedUsers: Screens.BlockedUsersScreen,
+    BundleDetail: Screens.BundleDetailScreen,
+    Catalog: Screens.CatalogScreen,
+    Chat: Screens.ChatScreen,
+    ChatDetails: Screens.ChatDetailsScreen,
+    Chats: Screens.ChatsScreen,
+    Composer: Screens.ComposerScreen,
+    CreateRoom: Screens.CreateRoomScreen,
+    DeleteAccount: Screens.DeleteAccountScreen,
+    EditProfile: Screens.EditProfileScreen,
+    FollowList: Screens.FollowListScreen,
+    GameAccounts: Screens.GameAccountsScreen,
+    LinkAccount: Screens.LinkAccountScreen,
+    MatchDetail: Screens.MatchDetailScreen,
+    MediaViewer: Screens.MediaViewerScreen,
+    ModerationQueue: Screens.ModerationQueueScreen,
+    NewChat: Screens.NewChatScreen,
+    NotificationSettings: Screens.NotificationSettingsScreen,
+    Notifications: Screens.NotificationsScreen,
+    Passkeys: Screens.PasskeysScreen,
+    PlayerProfile: Screens.PlayerProfileScreen,
+    PostDetail: Screens.PostDetailScreen,
+    Pro: Screens.ProScreen,
+    Report: Screens.ReportScreen,
+    Room: Screens.RoomScreen,
+    Settings: Screens.SettingsScreen,
+    StatsBreakdown: Screens.StatsBreakdownScreen,
+    StoreHistory: Screens.StoreHistoryScreen,
+    Wishlist: Screens.WishlistScreen
+};
