@@ -1,8 +1,9 @@
-import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApi } from 'Api/ApiContext';
 
-import { usePagedQuery } from './pagedQuery';
+import { keepFirstPages, usePagedQuery } from './pagedQuery';
 import {
     buildFeedKey,
     buildPostKey,
@@ -20,14 +21,31 @@ const CREATE_POST_KEY = ['createPost'];
 
 export const buildPostOptions = (postId) => ({ params: { path: { post_id: postId } } });
 
+function hasOnlyFirstPage(query) {
+    return (query.state.data?.pages.length ?? 0) <= 1;
+}
+
 /** @param {import('Api/schema').components['schemas']['FeedFilter']} feed */
 export function useFeed(feed) {
     const api = useApi();
+    const queryClient = useQueryClient();
+
+    // A feed that is selected again starts at its top, and its refetch would reload every cached page in sequence.
+    useEffect(
+        () => () => {
+            if (onlineManager.isOnline()) {
+                patchQueries(queryClient, buildFeedKey(feed), (data) => keepFirstPages(data, 1));
+            }
+        },
+        [feed, queryClient]
+    );
+
     return usePagedQuery({
         queryKey: buildFeedKey(feed),
         fetchPage: (cursor) => api.get('/posts', { params: { query: { feed, cursor } } }),
         // New posts would move the ones that a user who has scrolled far is reading.
-        refetchOnWindowFocus: (query) => (query.state.data?.pages.length ?? 0) <= 1,
+        refetchOnWindowFocus: hasOnlyFirstPage,
+        refetchOnReconnect: hasOnlyFirstPage,
         meta: PERSISTED
     });
 }
@@ -63,10 +81,20 @@ export function buildPostQuery({ api, queryClient, postId }) {
 export function usePost(postId) {
     const api = useApi();
     const queryClient = useQueryClient();
-    return useQuery({
+    const query = useQuery({
         ...buildPostQuery({ api, queryClient, postId }),
         initialData: () => findListedPost(queryClient, postId)
     });
+    const { like_count: likeCount, is_liked: isLiked } = (query.isFetchedAfterMount && query.data) || {};
+
+    // Copied from the cache and not from the response, which can predate a like that the server has since confirmed.
+    useEffect(() => {
+        if (likeCount !== undefined) {
+            updateCachedPost(queryClient, postId, { like_count: likeCount, is_liked: isLiked });
+        }
+    }, [isLiked, likeCount, postId, queryClient]);
+
+    return query;
 }
 
 /** The mutation takes a `PostCreate`. Reuse its `client_id` when sending the same draft again. */
@@ -135,7 +163,12 @@ export function usePostLike(post, { onError }) {
         mutationFn: (shouldLike) =>
             (shouldLike ? api.put : api.delete)('/posts/{post_id}/like', buildPostOptions(post.id)),
         onSuccess: (like) => updateCachedPost(queryClient, post.id, like),
-        onError
+        onError: (error) => {
+            if (error.code === 'post_not_found') {
+                removeListedPost(queryClient, post.id);
+            }
+            onError(error);
+        }
     });
     const pendingValues = useMutationState({
         filters: { mutationKey, status: 'pending' },

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { usePost } from 'Queries/posts';
 import { Sheet } from 'UI/Components';
 import { CommentInput } from './CommentInput';
 import { CommentList } from './CommentList';
@@ -16,6 +17,8 @@ import { styles } from './styles';
  */
 export function CommentsSheet({ post, onClose }) {
     const { t } = useTranslation();
+    // Reloads the post, so that its card's counts match the comments shown here.
+    const { data: currentPost = post } = usePost(post.id);
 
     return (
         <Sheet
@@ -24,7 +27,7 @@ export function CommentsSheet({ post, onClose }) {
             isOpen={useIsFocused()}
             onClose={onClose}
             title={t('comments.title')}
-            footer={<CommentInput post={post} />}
+            footer={<CommentInput post={currentPost} />}
         >
             <CommentList postId={post.id} renderScrollComponent={ScrollView} contentContainerStyle={styles.sheetList} />
         </Sheet>

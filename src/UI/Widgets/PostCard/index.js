@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Card, Text, Touchable } from 'UI/Primitives';
 import { AuthorLine } from '../AuthorLine';
@@ -34,7 +34,14 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenComments, o
 
     return (
         <Card role='article' padding={0}>
-            <View style={styles.card}>
+            {/* The margins open the post too, since a post with only media has no other area that does. */}
+            <Pressable
+                testID='post-card'
+                accessible={false}
+                tabIndex={-1}
+                onPress={pressProps?.onPress}
+                style={styles.card}
+            >
                 <AuthorLine
                     author={post.author}
                     createdAt={post.created_at}
@@ -57,7 +64,7 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenComments, o
                 </View>
                 {/* The key resets pending likes and animations when a list recycles this card for another post. */}
                 <PostActions key={post.id} post={post} onOpenComments={() => onOpenComments(post)} />
-            </View>
+            </Pressable>
         </Card>
     );
 });

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildFeedKey } from 'Queries/postCache';
 import { buildPage, buildProfile } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
+import { buildMedia } from 'Test/fakeUploads';
 import { buildComment, buildPost } from 'Test/postBuilders';
 import { renderScreen, setOnline } from 'Test/renderScreen';
 import { FeedScreen } from '..';
@@ -109,10 +111,14 @@ it('tells the author why a post is hidden', async () => {
 });
 
 it('updates the card’s count after a comment is sent from the sheet', async () => {
+    const comments = [];
     await renderFeed([buildPost()], {
-        'GET /posts/{post_id}': buildPost({ comment_count: 1 }),
+        'GET /posts/{post_id}': () => buildPost({ comment_count: comments.length }),
         'GET /posts/{post_id}/comments': buildPage([]),
-        'POST /posts/{post_id}/comments': ({ body }) => buildComment({ text: body.text })
+        'POST /posts/{post_id}/comments': ({ body }) => {
+            comments.push(buildComment({ text: body.text }));
+            return comments[0];
+        }
     });
     await pressButton('0 comments');
 
@@ -121,4 +127,54 @@ it('updates the card’s count after a comment is sent from the sheet', async ()
 
     expect(await screen.findByText('Count me in')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+});
+
+it('corrects the card’s counts when its comments open', async () => {
+    await renderFeed([buildPost()], {
+        'GET /posts/{post_id}': buildPost({ like_count: 30, comment_count: 1 }),
+        'GET /posts/{post_id}/comments': buildPage([buildComment()])
+    });
+
+    await pressButton('0 comments');
+
+    expect(await screen.findByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Like, 30 likes' })).toBeOnTheScreen();
+});
+
+it('opens a post that has only a photo', async () => {
+    const { onNavigate } = await renderFeed([buildPost({ text: '', media: [buildMedia()] })]);
+
+    fireEvent.press(await screen.findByTestId('post-card'));
+
+    expect(onNavigate).toHaveBeenCalledWith('PostDetail', { postId: 'post-1' });
+});
+
+describe('with an outdated second page', () => {
+    async function renderScrolledFeed() {
+        const rendered = await renderFeed([buildPost()]);
+        await screen.findByText('Pushing for Plat tonight.');
+        const pages = [buildPage([buildPost()]), buildPage([buildPost({ id: 'post-2', text: 'Second page' })])];
+        const data = { pages, pageParams: [null, 'cursor-1'] };
+        await act(async () => rendered.queryClient.setQueryData(buildFeedKey('latest'), data, { updatedAt: 1 }));
+        await screen.findByText('Second page');
+        return rendered;
+    }
+
+    it('does not reload the posts when the connection returns', async () => {
+        const { server } = await renderScrolledFeed();
+
+        await setOnline(false);
+        await setOnline(true);
+
+        expect(server.getRequests('GET /posts')).toHaveLength(1);
+    });
+
+    it('keeps only the first page after a switch to Following', async () => {
+        const { queryClient } = await renderScrolledFeed();
+
+        fireEvent.press(screen.getByRole('tab', { name: 'Following' }));
+        await screen.findByText('Pushing for Plat tonight.');
+
+        expect(queryClient.getQueryData(buildFeedKey('latest')).pageParams).toEqual([null]);
+    });
 });

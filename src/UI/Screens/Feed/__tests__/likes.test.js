@@ -56,6 +56,14 @@ it('rolls back a refused like and says why', async () => {
     expect(screen.getByText(/Your account is banned/)).toBeOnTheScreen();
 });
 
+it('removes a post when a like finds it deleted', async () => {
+    await renderFeed({ [LIKE_ROUTE]: buildErrorResponse(404, 'post_not_found') });
+
+    fireEvent.press(await findButton('Like, 18 likes'));
+
+    await waitFor(() => expect(screen.queryByText('Pushing for Plat tonight.')).toBeNull());
+});
+
 it('sends rapid taps one at a time and ends on the last one', async () => {
     const like = createDeferredRoute();
     const { server, waitUntilIdle } = await renderFeed({
