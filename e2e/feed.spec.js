@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, openTab, setServerReachable, test } from './support/fixtures';
 import { createPost, getPostCard, waitUntilPersisted } from './support/posts';
 
@@ -100,6 +102,23 @@ test('following a player adds their posts to Following', async ({ createPlayer, 
     await page.getByRole('tab', { name: 'Following' }).click();
 
     await expect(page.getByRole('article')).toHaveText([new RegExp(POST_TEXT)]);
+});
+
+test('Back from a commenter’s profile returns to the profile with the post', async ({ createPlayer, openApp }) => {
+    const author = await createPlayer({ handle: 'kitsu_peek' });
+    const commenter = await createPlayer({ handle: 'nightjar9' });
+    const post = await createPost(author, { text: POST_TEXT });
+    await commenter.api.post(`/posts/${post.id}/comments`, {
+        data: { client_id: randomUUID(), text: 'On in twenty.' }
+    });
+    const page = await openApp(await createPlayer(), `/players/${author.id}`);
+    await page.getByRole('button', { name: '1 comment' }).click();
+    await page.getByText('nightjar9').click();
+    await expect(page.getByRole('heading', { name: 'nightjar9' })).toBeVisible();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('dialog', { name: 'Comments' })).toContainText('On in twenty.');
 });
 
 test('scrolling loads the next page', async ({ createPlayer, openApp }) => {

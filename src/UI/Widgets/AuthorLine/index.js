@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { MenuDotsIcon } from '@solar-icons/react-native/bold/menu-dots';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { formatShortAge } from 'Utils/time';
 import { Avatar } from '../Avatar';
 import { RelativeTime } from '../RelativeTime';
 import { styles } from './styles';
+import { useOpenProfile } from './useOpenProfile';
 
 /**
  * The top of a post or comment: its author, who links to their profile, its age and its menu button.
@@ -23,16 +23,11 @@ import { styles } from './styles';
  */
 export function AuthorLine({ author, createdAt, avatarSize, menuLabel, onOpenMenu }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const openProfile = useOpenProfile();
 
     return (
         <View style={styles.line}>
-            <Touchable
-                role='button'
-                hasScale={false}
-                onPress={() => navigation.navigate('PlayerProfile', { userId: author.id })}
-                style={styles.author}
-            >
+            <Touchable role='button' hasScale={false} onPress={() => openProfile(author.id)} style={styles.author}>
                 <Avatar user={author} size={avatarSize} />
                 <View style={styles.texts}>
                     <View style={styles.name}>
