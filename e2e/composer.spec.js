@@ -8,6 +8,7 @@ import {
     openComposer,
     publishPost
 } from './support/media';
+import { linkFakeAccount, openFirstMatch, openStats } from './support/stats';
 
 async function listPosts(player) {
     return (await (await player.api.get('/posts')).json()).items;
@@ -66,6 +67,38 @@ test('posted photos open in a viewer that swipes, zooms and dismisses', async ({
 
     await dragMouse([195, 300], [195, 620]);
     await expect(photo).toBeHidden();
+});
+
+test('a pinch zooms a photo', async ({ createPlayer, openApp }) => {
+    const page = await openComposerAs(openApp, await createPlayer());
+    await chooseFiles(page, 'Add photos', await createImageFile(page, { hue: 250 }));
+    await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+    const photo = page.getByRole('img', { name: 'Photo 1 of 1' });
+    await expect(photo).toBeVisible();
+    const devToolsSession = await page.context().newCDPSession(page);
+
+    for (let distance = 30; distance <= 150; distance += 15) {
+        await devToolsSession.send('Input.dispatchTouchEvent', {
+            type: distance === 30 ? 'touchStart' : 'touchMove',
+            touchPoints: [-distance, distance].map((offset, id) => ({ id, x: 195 + offset, y: 420 }))
+        });
+    }
+    await devToolsSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(780);
+});
+
+test('a match shared from its details is published with its score', async ({ api, createPlayer, openApp }) => {
+    const player = await createPlayer();
+    await linkFakeAccount(api, player);
+    const page = await openStats(openApp, player);
+    await openFirstMatch(page);
+    await page.getByRole('button', { name: /^Share/ }).click();
+
+    await publishPost(page);
+
+    await expect(page.getByRole('article')).toBeVisible();
+    expect(await listPosts(player)).toMatchObject([{ match: { kills: 20, deaths: 0, assists: 5 } }]);
 });
 
 test('a draft with text, a photo and a card survives a restart', async ({ createPlayer, openApp }) => {
