@@ -31,6 +31,6 @@ def fit_size(size: Size, max_pixels: int) -> Size:
     return max(1, round(width * scale)), max(1, round(height * scale))
 
 
-def save_webp(image: Image.Image, path: Path, **options: object) -> None:
+def save_webp(image: Image.Image, path: Path) -> None:
     image.info.clear()
-    image.save(path, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD, **options)
+    image.save(path, "WEBP", quality=WEBP_QUALITY, method=WEBP_METHOD)

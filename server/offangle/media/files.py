@@ -4,22 +4,34 @@ import re
 from enum import StrEnum
 from uuid import UUID
 
-from offangle.media.models import MediaKind
+from offangle.media.models import Media, MediaKind
 
 
 class MediaFile(StrEnum):
     IMAGE = "image.webp"
+    # React Native animates no other format on iOS.
+    ANIMATION = "animation.gif"
     VIDEO = "video.mp4"
     THUMBNAIL = "thumbnail.webp"
 
 
-MAIN_FILES = {MediaKind.IMAGE: MediaFile.IMAGE, MediaKind.VIDEO: MediaFile.VIDEO}
-CONTENT_TYPES = {MediaFile.IMAGE: "image/webp", MediaFile.VIDEO: "video/mp4", MediaFile.THUMBNAIL: "image/webp"}
+CONTENT_TYPES = {
+    MediaFile.IMAGE: "image/webp",
+    MediaFile.ANIMATION: "image/gif",
+    MediaFile.VIDEO: "video/mp4",
+    MediaFile.THUMBNAIL: "image/webp",
+}
 STORAGE_PATH_PATTERN = re.compile(r"[0-9a-f-]{36}/(?P<key>[0-9a-f]{32})-\w+\.\w+")
 
 
-def list_files(kind: MediaKind) -> list[MediaFile]:
-    return [MAIN_FILES[kind], MediaFile.THUMBNAIL]
+def get_main_file(media: Media) -> MediaFile:
+    if media.kind is MediaKind.VIDEO:
+        return MediaFile.VIDEO
+    return MediaFile.ANIMATION if media.is_animated else MediaFile.IMAGE
+
+
+def list_files(media: Media) -> list[MediaFile]:
+    return [get_main_file(media), MediaFile.THUMBNAIL]
 
 
 def build_url(key: str, file: MediaFile) -> str:

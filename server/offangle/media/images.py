@@ -1,4 +1,4 @@
-"""Converts an uploaded image to upright sRGB WebP files without metadata."""
+"""Converts an uploaded image to upright sRGB files without metadata: WebP, or GIF for an animation."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -31,6 +31,8 @@ AVATAR_SIDE = 384
 # Browsers show a frame with a shorter duration for the default duration, and GIFs are authored for that.
 MIN_FRAME_DURATION_MS = 20
 DEFAULT_FRAME_DURATION_MS = 100
+GIF_DISPOSAL_KEEP = 1
+GIF_DISPOSAL_CLEAR = 2
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 
@@ -98,20 +100,35 @@ def count_frames(image: Image.Image) -> int:
 def render_animation(image: Image.Image, frame_count: int) -> tuple[list[Image.Image], list[float]]:
     """Return the frames and their durations in milliseconds."""
     size = fit_size(image.size, min(OUTPUT_PIXELS, ANIMATION_OUTPUT_PIXELS // frame_count))
-    frames = [render_frame(frame, size) for frame in ImageSequence.Iterator(image)]
-    durations = [frame.info.get("duration", 0) for frame in frames]
-    return frames, [value if value >= MIN_FRAME_DURATION_MS else DEFAULT_FRAME_DURATION_MS for value in durations]
+    frames, durations = [], []
+    for frame in ImageSequence.Iterator(image):
+        frames.append(render_frame(frame, size))
+        duration = frame.info.get("duration", 0)
+        durations.append(duration if duration >= MIN_FRAME_DURATION_MS else DEFAULT_FRAME_DURATION_MS)
+    return frames, durations
+
+
+def save_gif(frames: list[Image.Image], durations: list[float], path: Path) -> None:
+    for frame in frames:
+        frame.info.clear()
+    # The previous frame would otherwise show through the transparent pixels.
+    has_transparency = any(frame.mode == "RGBA" and frame.getchannel("A").histogram()[0] for frame in frames)
+    disposal = GIF_DISPOSAL_CLEAR if has_transparency else GIF_DISPOSAL_KEEP
+    frames[0].save(path, "GIF", save_all=True, append_images=frames[1:], duration=durations, disposal=disposal, loop=0)
 
 
 def convert_image(source: BinaryIO, output_directory: Path) -> MediaProperties:
     with open_image(source) as image:
         frame_count = count_frames(image)
         if frame_count > 1:
-            (first_frame, *other_frames), durations = render_animation(image, frame_count)
-            options = {"save_all": True, "append_images": other_frames, "duration": durations}
+            frames, durations = render_animation(image, frame_count)
         else:
-            first_frame, options = render_frame(image, fit_size(image.size, OUTPUT_PIXELS)), {}
-    save_webp(first_frame, output_directory / MediaFile.IMAGE, **options)
+            frames = [render_frame(image, fit_size(image.size, OUTPUT_PIXELS))]
+    first_frame = frames[0]
+    if frame_count > 1:
+        save_gif(frames, durations, output_directory / MediaFile.ANIMATION)
+    else:
+        save_webp(first_frame, output_directory / MediaFile.IMAGE)
     save_webp(first_frame.resize(fit_size(first_frame.size, THUMBNAIL_PIXELS)), output_directory / MediaFile.THUMBNAIL)
     return MediaProperties(*first_frame.size, is_animated=frame_count > 1)
 

@@ -5,7 +5,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.core.errors import InvalidInputError
-from offangle.media.files import MAIN_FILES, MediaFile, build_url, get_key_from_url
+from offangle.media.files import MediaFile, build_url, get_key_from_url, get_main_file
 from offangle.media.models import Media, MediaKind, MediaState
 from offangle.media.schemas import MediaRead
 from offangle.users.models import User
@@ -15,7 +15,7 @@ def serialize_media(media: Media) -> MediaRead:
     return MediaRead(
         key=media.key,
         kind=media.kind,
-        url=build_url(media.key, MAIN_FILES[media.kind]),
+        url=build_url(media.key, get_main_file(media)),
         thumbnail_url=build_url(media.key, MediaFile.THUMBNAIL),
         width=media.width,
         height=media.height,

@@ -63,7 +63,7 @@ def use_storage(context: AppContext) -> Iterator[Storage]:
 
 async def put_files(context: AppContext, media: Media, source_directory: Path) -> None:
     with use_storage(context) as storage:
-        for file in list_files(media.kind):
+        for file in list_files(media):
             if (source_directory / file).exists():
                 path = build_storage_path(media.owner_id, media.key, file)
                 await storage.put_async(
@@ -78,7 +78,7 @@ async def delete_paths(storage: Storage, paths: list[str]) -> None:
 
 
 async def delete_files(context: AppContext, media: Media) -> None:
-    paths = [build_storage_path(media.owner_id, media.key, file) for file in list_files(media.kind)]
+    paths = [build_storage_path(media.owner_id, media.key, file) for file in list_files(media)]
     with use_storage(context) as storage:
         await delete_paths(storage, paths)
 

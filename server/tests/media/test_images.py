@@ -16,9 +16,9 @@ async def convert_on_server(player, content):
     return await download_image(player.client, media["url"])
 
 
-def encode_animation(image_format, durations):
+def encode_animation(image_format, durations, **options):
     first, *others = [Image.new("RGB", (8, 8), [RED, BLUE][index % 2]) for index in range(len(durations))]
-    return encode_image(first, image_format, save_all=True, append_images=others, duration=durations)
+    return encode_image(first, image_format, save_all=True, append_images=others, duration=durations, **options)
 
 
 @pytest.mark.parametrize("image_format", FORMATS)
@@ -110,6 +110,40 @@ async def test_animation_keeps_its_frames_and_timing(player, image_format):
     frames = [frame.convert("RGB") for frame in ImageSequence.Iterator(image)]
     assert [frame.info["duration"] for frame in frames] == [50, 200, 100]
     assert frames[1].getpixel((4, 4)) == approximate_color(BLUE)
+
+
+async def test_animation_is_served_as_the_looping_gif_that_ios_plays(player):
+    media = await upload_media(player, encode_animation("WEBP", [50, 50]))
+
+    response = await player.client.get(media["url"])
+
+    assert (response.headers["Content-Type"], response.content[:6]) == ("image/gif", b"GIF89a")
+    assert (await download_image(player.client, media["url"])).info["loop"] == 0
+
+
+async def test_animation_with_a_color_profile_keeps_its_timing(player):
+    srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+
+    image = await convert_on_server(player, encode_animation("WEBP", [50, 200], icc_profile=srgb))
+
+    assert [frame.info["duration"] for frame in ImageSequence.Iterator(image)] == [50, 200]
+
+
+async def test_transparent_animation_does_not_show_the_previous_frame(player):
+    first, second = Image.new("RGBA", (8, 8)), Image.new("RGBA", (8, 8))
+    first.paste(RED, (0, 0, 4, 8))
+    second.paste(BLUE, (4, 0, 8, 8))
+
+    image = await convert_on_server(player, encode_image(first, "PNG", save_all=True, append_images=[second]))
+
+    image.seek(1)
+    assert [image.convert("RGBA").getpixel((x, 4))[3] for x in (1, 6)] == [0, 255]
+
+
+async def test_animation_loses_its_comment(player, settings):
+    await upload_media(player, encode_animation("GIF", [50, 50], comment="home-location"))
+
+    assert [b"home-location" in path.read_bytes() for path in list_stored_files(settings)] == [False, False]
 
 
 async def test_jpeg_with_an_embedded_preview_is_not_an_animation(player):

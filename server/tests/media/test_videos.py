@@ -53,6 +53,24 @@ async def test_portrait_video_stays_upright(pro_player, encode_video):
     assert poster.getpixel((90, 8)) == pytest.approx((144, 149, 255), abs=12)
 
 
+async def test_stored_video_keeps_its_rotation(pro_player, encode_video):
+    with av.open(BytesIO(await convert_on_server(pro_player, encode_video(rotation_degrees=-90)))) as container:
+        assert next(container.decode(video=0)).rotation == -90
+
+
+async def test_video_sent_without_content_length_is_accepted(pro_player, encode_video):
+    async def generate_body():
+        yield b'--x\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n'
+        yield encode_video(45)
+        yield b"\r\n--x--\r\n"
+
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+    response = await pro_player.client.post("/media?kind=video", content=generate_body(), headers=headers)
+
+    assert "Content-Length" not in response.request.headers
+    assert response.json()["duration_seconds"] == 45
+
+
 async def test_hevc_gets_the_sample_entry_that_ios_plays(pro_player, encode_video):
     content = await convert_on_server(pro_player, encode_video(codec="libx265"))
 
