@@ -24,8 +24,8 @@ MAX_FRAME_COUNT = 1000
 MAX_ANIMATION_INPUT_PIXELS = 400_000_000
 
 OUTPUT_PIXELS = 2560 * 1600
-# All frames together, which are in memory at once.
-ANIMATION_OUTPUT_PIXELS = 32_000_000
+# All frames together. It bounds the memory of a conversion, and keeps a GIF of camera footage near 10 MB.
+ANIMATION_OUTPUT_PIXELS = 16_000_000
 AVATAR_SIDE = 384
 
 # Browsers show a frame with a shorter duration for the default duration, and GIFs are authored for that.
@@ -98,11 +98,12 @@ def count_frames(image: Image.Image) -> int:
 
 
 def render_animation(image: Image.Image, frame_count: int) -> tuple[list[Image.Image], list[float]]:
-    """Return the frames and their durations in milliseconds."""
+    """Return the RGBA frames and their durations in milliseconds."""
     size = fit_size(image.size, min(OUTPUT_PIXELS, ANIMATION_OUTPUT_PIXELS // frame_count))
     frames, durations = [], []
     for frame in ImageSequence.Iterator(image):
-        frames.append(render_frame(frame, size))
+        # Pillow reduces RGBA to a GIF palette with an octree, about 50 times faster than its median cut for RGB.
+        frames.append(render_frame(frame, size).convert("RGBA"))
         duration = frame.info.get("duration", 0)
         durations.append(duration if duration >= MIN_FRAME_DURATION_MS else DEFAULT_FRAME_DURATION_MS)
     return frames, durations
@@ -112,7 +113,7 @@ def save_gif(frames: list[Image.Image], durations: list[float], path: Path) -> N
     for frame in frames:
         frame.info.clear()
     # The previous frame would otherwise show through the transparent pixels.
-    has_transparency = any(frame.mode == "RGBA" and frame.getchannel("A").histogram()[0] for frame in frames)
+    has_transparency = any(frame.getchannel("A").histogram()[0] for frame in frames)
     disposal = GIF_DISPOSAL_CLEAR if has_transparency else GIF_DISPOSAL_KEEP
     frames[0].save(path, "GIF", save_all=True, append_images=frames[1:], duration=durations, disposal=disposal, loop=0)
 
