@@ -77,6 +77,24 @@ test('a like and a comment show in the Feed, in the post and after a restart', a
     await expect(page.getByRole('dialog', { name: 'Comments' })).toContainText('Count me in');
 });
 
+test('a long thread reads from the top and scrolls to a sent comment', async ({ createPlayer, openApp }) => {
+    const post = await createPost(await createPlayer(), { text: POST_TEXT });
+    const commenters = [await createPlayer(), await createPlayer()];
+    for (let index = 0; index < 22; index += 1) {
+        const data = { client_id: randomUUID(), text: `Reply ${index}.` };
+        await commenters[index % 2].api.post(`/posts/${post.id}/comments`, { data });
+    }
+    const page = await openApp(await createPlayer(), '/feed');
+    await page.getByRole('button', { name: '22 comments' }).click();
+    await page.getByRole('button', { name: 'Show earlier comments' }).click();
+    await expect(page.getByText('Reply 0.')).toBeInViewport();
+
+    await page.getByLabel('Your comment').fill('Count me in');
+    await page.getByRole('button', { name: 'Send comment' }).click();
+
+    await expect(page.getByTestId('comment').filter({ hasText: 'Count me in' })).toBeInViewport();
+});
+
 test('a comment draft survives closing the sheet', async ({ createPlayer, openApp }) => {
     await createPost(await createPlayer(), { text: POST_TEXT });
     const page = await openApp(await createPlayer(), '/feed');

@@ -37,11 +37,7 @@ function PostThread({ post, onRefresh }) {
                 header={
                     <>
                         <PostCard post={post} onOpenComments={focusInput} onOpenMenu={openMenu} />
-                        <SectionTitle
-                            title={t('comments.title')}
-                            trailing={post.comment_count > 1 ? t('comments.order') : null}
-                            style={styles.sectionTitle}
-                        />
+                        <SectionTitle title={t('comments.title')} style={styles.sectionTitle} />
                     </>
                 }
             />

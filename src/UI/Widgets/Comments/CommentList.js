@@ -1,5 +1,5 @@
 import { ChatRoundIcon } from '@solar-icons/react-native/bold/chat-round';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { AuthorLine } from '../AuthorLine';
 import { useContentMenu } from '../ContentMenu';
 import { HiddenNotice } from '../HiddenNotice';
 import { QueryFallback } from '../QueryFallback';
+import { EarlierCommentsButton } from './EarlierCommentsButton';
 import { AVATAR_SIZE, styles } from './styles';
 
 const CommentRow = memo(function CommentRow({ comment, onOpenMenu }) {
@@ -34,15 +35,18 @@ const CommentRow = memo(function CommentRow({ comment, onOpenMenu }) {
 });
 
 /**
- * A post's comments, newest first. Other props go to PagedList.
+ * A post's latest comments in the order they were written, so that a reply follows what it answers. Other
+ * props go to PagedList.
  *
  * @param {object} props
  * @param {string} props.postId
+ * @param {import('react').ReactElement} [props.header]
  * @param {() => void} [props.onRefreshPost] Enables pull to refresh, which also reloads the comments.
  */
-export function CommentList({ postId, onRefreshPost, ...listProps }) {
+export function CommentList({ postId, header, onRefreshPost, ...listProps }) {
     const { t } = useTranslation();
     const comments = useComments(postId);
+    const oldestFirst = useMemo(() => [...comments.items].reverse(), [comments.items]);
     const { openMenu, menu } = useContentMenu({ contentType: 'comment', deletion: useDeleteComment() });
     const renderComment = useCallback(({ item }) => <CommentRow comment={item} onOpenMenu={openMenu} />, [openMenu]);
 
@@ -51,7 +55,7 @@ export function CommentList({ postId, onRefreshPost, ...listProps }) {
     const sentIdOnMountRef = useRef(lastSentId);
     useEffect(() => {
         if (lastSentId && lastSentId !== sentIdOnMountRef.current) {
-            listRef.current.scrollToIndex({ index: 0, viewPosition: 1, animated: true });
+            listRef.current.scrollToEnd({ animated: true });
         }
     }, [lastSentId]);
 
@@ -63,8 +67,14 @@ export function CommentList({ postId, onRefreshPost, ...listProps }) {
     return (
         <>
             <PagedList
-                {...comments.listProps}
                 ref={listRef}
+                data={oldestFirst}
+                header={
+                    <>
+                        {header}
+                        {comments.query.hasNextPage ? <EarlierCommentsButton comments={comments} /> : null}
+                    </>
+                }
                 onRefresh={onRefreshPost && refreshThread}
                 renderItem={renderComment}
                 gap={spacing.lg}

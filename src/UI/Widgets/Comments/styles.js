@@ -6,6 +6,7 @@ export const AVATAR_SIZE = 32;
 
 export const styles = StyleSheet.create({
     commentBody: { gap: spacing.sm, marginLeft: AVATAR_SIZE + 10 },
+    earlierComments: { gap: spacing.sm, marginBottom: spacing.lg },
     sheetList: { paddingBottom: spacing.md },
     form: { gap: spacing.sm },
     inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },

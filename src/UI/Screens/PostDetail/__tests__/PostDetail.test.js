@@ -4,6 +4,7 @@ import { buildPage, buildProfile } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
 import { buildComment, buildPost } from 'Test/postBuilders';
 import { renderScreen, setOnline } from 'Test/renderScreen';
+import { PagedList } from 'UI/Components';
 import { PostDetailScreen } from '..';
 
 const CREATE_ROUTE = 'POST /posts/{post_id}/comments';
@@ -37,6 +38,26 @@ it('lists a sent comment and clears the field', async () => {
 
     expect(await screen.findByText('Count me in')).toBeOnTheScreen();
     await waitFor(() => expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(''));
+});
+
+it('lists comments from the oldest and loads earlier ones above them', async () => {
+    const buildComments = (...texts) => texts.map((text) => buildComment({ id: text, text }));
+    await renderPostDetail({
+        'GET /posts/{post_id}/comments': ({ query }) =>
+            query.cursor
+                ? buildPage(buildComments('Reply 1'))
+                : { items: buildComments('Reply 3', 'Reply 2'), next_cursor: 'cursor-1' }
+    });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Show earlier comments' }));
+
+    await screen.findByText('Reply 1');
+    expect(screen.UNSAFE_getByType(PagedList).props.data.map(({ text }) => text)).toEqual([
+        'Reply 1',
+        'Reply 2',
+        'Reply 3'
+    ]);
+    expect(screen.queryByRole('button', { name: 'Show earlier comments' })).toBeNull();
 });
 
 it('keeps a refused comment and resends it with the same id', async () => {
