@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 
 from offangle.core.database import create_database_engine
-from offangle.core.settings import DatabaseSettings
+from offangle.core.settings import DatabaseSettings, exit_on_invalid_settings
 from offangle.models import metadata
 
 
@@ -15,7 +15,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    settings = context.config.attributes.get("settings") or DatabaseSettings()
+    with exit_on_invalid_settings():
+        settings = context.config.attributes.get("settings") or DatabaseSettings()
     engine = create_database_engine(settings, statement_timeout_seconds=None)
     async with engine.connect() as connection:
         await connection.run_sync(run_migrations)

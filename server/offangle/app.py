@@ -7,6 +7,7 @@ from offangle.account_deletion.router import router as account_deletion_router
 from offangle.auth.router import router as auth_router
 from offangle.billing.router import router as billing_router
 from offangle.conversations.router import router as conversations_router
+from offangle.core.body_limit import BodyLimitMiddleware
 from offangle.core.context import Services, open_context
 from offangle.core.error_handlers import register_error_handlers
 from offangle.core.logs import RequestLogMiddleware
@@ -31,7 +32,6 @@ from offangle.system.router import router as system_router
 from offangle.users.router import router as users_router
 from offangle.wishlist.router import router as wishlist_router
 
-MAX_BODY_BYTES = 64 * 1024
 # The router matches in order, so the most requested routes come first.
 ROUTERS = [
     posts_router,
@@ -67,7 +67,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = FastAPI(
         title="Offangle API",
         lifespan=lifespan,
-        max_body_size=MAX_BODY_BYTES,
         responses={
             "4XX": {"model": ErrorRead, "description": "The request was refused"},
             "5XX": {"model": ErrorRead, "description": "The server or a service behind it failed"},
@@ -75,6 +74,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     register_socket_features(app, SOCKET_FEATURES)

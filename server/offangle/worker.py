@@ -2,12 +2,14 @@ import asyncio
 from collections.abc import Callable
 from functools import cache
 
-from celery import Celery, signals
+import structlog
+from celery import Celery, Task, signals
 
 from offangle.auth.tasks import JOBS as AUTH_JOBS
 from offangle.billing.tasks import JOBS as BILLING_JOBS
 from offangle.core.context import AppContext, Services, create_context
-from offangle.core.jobs import JobFunction, create_celery
+from offangle.core.error_handlers import CONNECTION_ERRORS
+from offangle.core.jobs import Job, create_celery
 from offangle.core.logs import configure_logging
 from offangle.core.settings import Settings
 from offangle.media.tasks import JOBS as MEDIA_JOBS
@@ -28,6 +30,10 @@ JOBS = [
     *WISHLIST_JOBS,
 ]
 JOB_TIMEOUT_SECONDS = 15 * 60
+# A job outlasts an outage of about 15 minutes.
+RETRY_DELAYS_SECONDS = (1, 2, 4, 8, 15, 30, 60, 120, 240, 420)
+
+logger = structlog.get_logger()
 
 
 def create_worker(settings: Settings, create_services: Callable[[], Services]) -> Celery:
@@ -38,10 +44,18 @@ def create_worker(settings: Settings, create_services: Callable[[], Services]) -
     def get_process_state() -> tuple[asyncio.Runner, AppContext]:
         return asyncio.Runner(), create_context(settings, create_services())
 
-    def create_task_function(function: JobFunction) -> Callable[..., None]:
-        def run_job(*arguments: object) -> None:
+    def create_task_function(job: Job) -> Callable[..., None]:
+        def run_job(task: "Task[..., None]", *arguments: object) -> None:
             runner, context = get_process_state()
-            runner.run(asyncio.wait_for(function(context, *arguments), JOB_TIMEOUT_SECONDS))
+            try:
+                runner.run(asyncio.wait_for(job.function(context, *arguments), JOB_TIMEOUT_SECONDS))
+            except Exception as error:
+                # Not raised, because Celery would log the error's message, which can quote users' data.
+                logger.exception("job_failed", job=task.name, retry_count=task.request.retries)
+                # The scheduler repeats a job that has an interval.
+                is_retryable = isinstance(error, CONNECTION_ERRORS) and not job.interval
+                if is_retryable and task.request.retries < len(RETRY_DELAYS_SECONDS):
+                    task.retry(countdown=RETRY_DELAYS_SECONDS[task.request.retries])
 
         return run_job
 
@@ -62,6 +76,6 @@ def create_worker(settings: Settings, create_services: Callable[[], Services]) -
         },
     )
     for job in JOBS:
-        celery.task(name=job.function.__name__, shared=False)(create_task_function(job.function))
+        celery.task(name=job.function.__name__, shared=False, bind=True, max_retries=None)(create_task_function(job))
     signals.setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
     return celery

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.engine import AdaptedConnection, ExceptionContext
+from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -11,6 +13,8 @@ from offangle.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 30
 POOL_TIMEOUT_SECONDS = 10
+# Connection exceptions, and the shutdown notices that PostgreSQL sends just before it closes a connection.
+DISCONNECT_SQLSTATE_PREFIXES = ("08", "57P")
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -36,11 +40,27 @@ class Base(DeclarativeBase):
     }
 
 
+def translate_disconnect(context: ExceptionContext) -> None:
+    """Raise `ConnectionError` for a lost connection, so that routes, sockets and jobs treat it as a refused one."""
+    if not isinstance(context.sqlalchemy_exception, DBAPIError):
+        return
+    sqlstate = getattr(context.original_exception, "sqlstate", None) or ""
+    if context.is_disconnect or sqlstate.startswith(DISCONNECT_SQLSTATE_PREFIXES):
+        context.is_disconnect = True
+        raise ConnectionError("the connection to PostgreSQL was lost")
+
+
+def replace_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool reconnect after a PostgreSQL restart, without the round trips of `pool_pre_ping`."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_database_engine(
     settings: DatabaseSettings, statement_timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS
 ) -> AsyncEngine:
     # asyncpg parses the address, because SQLAlchemy's dialect rejects `postgres://` and `?sslmode=`.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args={
             "dsn": settings.database_url,
@@ -52,3 +72,6 @@ def create_database_engine(
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "handle_error", translate_disconnect)
+    event.listen(engine.sync_engine, "checkout", replace_closed_connection)
+    return engine

@@ -10,6 +10,7 @@ from redis import RedisError
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
+from offangle.core.body_limit import BodyTooLargeError
 from offangle.core.errors import ApiError
 from offangle.core.schemas import ErrorRead
 
@@ -38,7 +39,7 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    code = HTTPStatus(error.status_code).name.lower()
+    code = "body_too_large" if isinstance(error, BodyTooLargeError) else HTTPStatus(error.status_code).name.lower()
     return build_error_response(error.status_code, code, error.detail, error.headers)
 
 
@@ -53,21 +54,16 @@ async def handle_connection_error(_request: Request, error: Exception) -> JSONRe
     return build_error_response(503, "service_unavailable", "a backing service is unreachable; retry the request")
 
 
-async def handle_database_error(request: Request, error: exc.DBAPIError) -> JSONResponse:
-    if not error.connection_invalidated:
-        raise error
-    return await handle_connection_error(request, error)
-
-
-async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-    return build_error_response(500, "internal_error", "the request failed with an unexpected error")
+async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+    # This handler runs outside `RequestLogMiddleware`, which sets the header on every other response.
+    headers = {"X-Request-ID": request.state.request_id}
+    return build_error_response(500, "internal_error", "the request failed with an unexpected error", headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(exc.DBAPIError)(handle_database_error)
     for error_class in CONNECTION_ERRORS:
         app.exception_handler(error_class)(handle_connection_error)
     app.exception_handler(Exception)(handle_unexpected_error)

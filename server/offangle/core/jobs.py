@@ -33,7 +33,11 @@ def create_celery(redis_url: str) -> Celery:
     celery.conf.update(
         task_ignore_result=True,
         task_publish_retry_policy={"max_retries": 1},
-        broker_transport_options={"socket_connect_timeout": BROKER_TIMEOUT_SECONDS, "max_retries": 1},
+        broker_transport_options={
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "max_retries": 1,
+        },
     )
     return celery
 
