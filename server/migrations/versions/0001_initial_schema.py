@@ -811,6 +811,7 @@ def upgrade() -> None:
         sa.Column("comment_id", sa.Uuid(), nullable=True),
         sa.Column("conversation_id", sa.Uuid(), nullable=True),
         sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("url_query", sa.Text(), server_default="", nullable=False),
         sa.Column("is_read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"),

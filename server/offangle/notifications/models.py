@@ -47,14 +47,17 @@ class Notification(Base):
     conversation_id: Mapped[UUID | None] = mapped_column(ForeignKey("conversations.id", ondelete="CASCADE"), index=True)
     # The start of the post's or comment's text, the group's name or the item's name.
     excerpt: Mapped[str]
+    # The query string of `url`, without the question mark.
+    url_query: Mapped[str] = mapped_column(server_default="")
     is_read: Mapped[bool] = mapped_column(server_default=text("false"))
     created_at: Mapped[datetime]
 
     @property
     def url(self) -> str:
-        return TARGET_URLS[self.type].format(
+        url = TARGET_URLS[self.type].format(
             post_id=self.post_id, actor_id=self.actor_id, conversation_id=self.conversation_id
         )
+        return f"{url}?{self.url_query}" if self.url_query else url
 
 
 class NotificationOptOut(Base):

@@ -29,6 +29,7 @@ async def create_notifications(
     comment_id: UUID | None = None,
     conversation_id: UUID | None = None,
     text: str = "",
+    url_query: str = "",
     occurrence_key: str = "",
 ) -> Sequence[Notification]:
     """Insert a notification for each recipient who accepts it and does not have it yet, and return the new rows.
@@ -47,6 +48,7 @@ async def create_notifications(
         "type": notification_type,
         "deduplication_key": ":".join(str(part) for part in key_parts if part),
         "excerpt": build_excerpt(text),
+        "url_query": url_query,
         "created_at": now,
     }
     rows = (

@@ -1,6 +1,7 @@
 """Notifies a user of the wishlist items in an account's current offers."""
 
 from datetime import datetime
+from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -72,6 +73,7 @@ async def create_alerts(
             recipient_ids=[account.user_id],
             now=now,
             text=describe_offer(offer, rotation.kind, account_name),
+            url_query=urlencode({"accountId": account.id, "section": rotation.kind}),
             occurrence_key=f"{rotation.id}:{offer.item.id}",
         )
     return notifications

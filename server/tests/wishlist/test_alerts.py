@@ -137,6 +137,15 @@ async def test_notification_names_the_account_when_there_are_several(
     assert await list_alert_texts(session) == ["Hoarfrost Knife · Halcyon#0002"]
 
 
+async def test_notification_links_to_the_account_and_section(player, account, provider, run_checks):
+    await add_item_before_its_reset(player, provider, "knife_glacier")
+
+    await run_checks(TIME_TO_CHECK)
+
+    notification = (await player.client.get("/notifications")).json()["items"][0]
+    assert notification["url"] == f"offangle://store?accountId={account.id}&section=daily"
+
+
 async def test_user_with_an_emptied_wishlist_is_not_checked(player, account, provider, run_checks):
     await player.client.put("/wishlist/knife_glacier")
     await player.client.delete("/wishlist/knife_glacier")

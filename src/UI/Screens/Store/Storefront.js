@@ -1,5 +1,6 @@
 import { MoonStarsIcon } from '@solar-icons/react-native/bold/moon-stars';
-import { useReducer, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from 'UI/Components';
@@ -21,11 +22,12 @@ import { StoreLinks } from './StoreLinks';
  */
 export function Storefront({ store, refresh, sharing, onExpire }) {
     const { t } = useTranslation();
-    const [selectedKind, setSelectedKind] = useState('daily');
+    const navigation = useNavigation();
+    const { params } = useRoute();
     const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
     const { storefront } = store;
     const hasNightMarket = isSectionActive(storefront.night_market);
-    const kind = hasNightMarket ? selectedKind : 'daily';
+    const kind = hasNightMarket && params?.section === 'night_market' ? 'night_market' : 'daily';
     const shareContent = { kind, offers: storefront[kind].offers, date: store.fetched_at };
 
     function handleExpire() {
@@ -44,7 +46,7 @@ export function Storefront({ store, refresh, sharing, onExpire }) {
                         { value: 'night_market', label: t('store.nightMarket.title'), icon: MoonStarsIcon }
                     ]}
                     value={kind}
-                    onChange={setSelectedKind}
+                    onChange={(section) => navigation.setParams({ section })}
                 />
             ) : null}
             {storefront[kind].offers.some(({ item }) => item.name === null) ? (

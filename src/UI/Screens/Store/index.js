@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSelectedAccount } from 'Queries/gameAccounts';
@@ -6,9 +7,21 @@ import { AccountSubtitle, HomeHeader, NoAccountState, QueryFallback } from 'UI/W
 import { AccountStore } from './AccountStore';
 import { StoreSkeleton } from './StoreSkeleton';
 
-export function StoreScreen() {
+/** The route params `accountId` and `section` come from a wishlist notification's link. */
+export function StoreScreen({ navigation, route }) {
     const { t } = useTranslation();
-    const { query, account } = useSelectedAccount();
+    const { query, account, selectAccount } = useSelectedAccount();
+    const linkedAccountId = route.params?.accountId;
+    const hasAccount = account !== null;
+
+    useEffect(() => {
+        // Waits for the stored selection, whose arrival would otherwise overwrite this one.
+        if (linkedAccountId && hasAccount) {
+            selectAccount(linkedAccountId);
+            navigation.setParams({ accountId: undefined });
+        }
+    }, [hasAccount, linkedAccountId, navigation, selectAccount]);
+
     const header = <HomeHeader title={t('store.title')} subtitle={<AccountSubtitle />} />;
 
     if (account) {

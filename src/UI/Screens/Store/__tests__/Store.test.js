@@ -173,6 +173,27 @@ describe('accounts', () => {
         expect(await screen.findByText('Hoarfrost')).toBeVisible();
     });
 
+    it('shows the store of the account that a link names', async () => {
+        await renderStore(
+            {
+                'GET /game-accounts': buildGameAccountList([buildGameAccount(), buildGameAccount(SECOND_ACCOUNT)]),
+                [STORE_ROUTE]: ({ pathname }) => (pathname.includes('account-2') ? NEXT_STORE : buildStore())
+            },
+            { user: buildCurrentUser({ is_pro: true }), params: { accountId: 'account-2' } }
+        );
+
+        expect(await screen.findByText('Hoarfrost')).toBeVisible();
+    });
+
+    it('opens the Night Market when a link names it', async () => {
+        await renderStore(
+            { [STORE_ROUTE]: buildStore({ night_market: NEXT_STORE.storefront.daily }) },
+            { params: { section: 'night_market' } }
+        );
+
+        expect(await screen.findByText('Hoarfrost')).toBeVisible();
+    });
+
     it('asks for a primary account after Pro has lapsed', async () => {
         const accounts = [buildGameAccount(), buildGameAccount({ ...SECOND_ACCOUNT, is_read_only: true })];
         const { server } = await renderStore({
