@@ -8,6 +8,7 @@ import {
     openComposer,
     publishPost
 } from './support/media';
+import { waitUntilPersisted } from './support/posts';
 import { linkFakeAccount, openFirstMatch, openStats } from './support/stats';
 
 async function listPosts(player) {
@@ -107,7 +108,7 @@ test('a draft with text, a photo and a card survives a restart', async ({ create
     await page.getByRole('textbox', { name: 'Post text' }).fill('Anyone up for two games?');
     await page.getByRole('switch', { name: 'Looking for group' }).click();
     await chooseFiles(page, 'Add photos', await createImageFile(page, { hue: 250 }));
-    await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+    await waitUntilPersisted(page, 'thumbnail.webp');
 
     await page.goto('/');
     await openComposer(page);
