@@ -30,7 +30,7 @@ export function useStoredValue(name) {
     const setValue = useCallback(
         (value) => {
             queryClient.setQueryData(['storedValue', storageKey], value);
-            return storage.setItem(storageKey, JSON.stringify(value));
+            return value === null ? storage.removeItem(storageKey) : storage.setItem(storageKey, JSON.stringify(value));
         },
         [queryClient, storageKey]
     );
