@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, literal, or_, select, tuple_
+from sqlalchemy import Row, func, literal, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.conversations.membership import ConversationNotFoundError
@@ -15,7 +15,7 @@ from offangle.conversations.models import Conversation, ConversationKind, Conver
 from offangle.conversations.schemas import ChatKind, ChatRead
 from offangle.conversations.visibility import IS_BLOCKED_DIRECT_CHAT, IS_CHAT, IS_VISIBLE_TO_MEMBER
 from offangle.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
-from offangle.relationships.visibility import has_blocked
+from offangle.relationships.visibility import look_up_block
 from offangle.users.models import User
 from offangle.users.schemas import UserProfile
 from offangle.users.serializers import PROFILE_COLUMNS, build_user_profile
@@ -29,9 +29,8 @@ UNREAD_MESSAGES = (
     .where(Message.sender_id != ConversationMember.user_id)
     .correlate(ConversationMember)
     .limit(MAX_UNREAD_COUNT)
-    .subquery()
 )
-UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery()
+UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGES.subquery()).scalar_subquery()
 LAST_MESSAGE_ID = (
     select(Message.id)
     .where(IS_VISIBLE_TO_MEMBER)
@@ -59,8 +58,8 @@ CHAT_QUERY = (
 IS_LISTED = or_(
     Conversation.kind == ConversationKind.GROUP,
     (Conversation.last_sequence > 0)
-    & ~has_blocked(ConversationMember.user_id, Conversation.first_user_id)
-    & ~has_blocked(ConversationMember.user_id, Conversation.second_user_id),
+    & ~look_up_block(ConversationMember.user_id, Conversation.first_user_id)
+    & ~look_up_block(ConversationMember.user_id, Conversation.second_user_id),
 )
 
 
@@ -115,11 +114,13 @@ async def list_chats(
 
 
 async def count_unread_messages(session: AsyncSession, member_id: UUID) -> int:
-    unread_count = await session.scalar(
-        select(func.sum(UNREAD_COUNT))
-        .select_from(Conversation)
-        .join(ConversationMember)
+    """Count across all chats, up to `MAX_UNREAD_COUNT`."""
+    messages = (
+        select(literal(1))
+        .join_from(Conversation, ConversationMember)
+        .join(UNREAD_MESSAGES.lateral(), true())
         .where(ConversationMember.user_id == member_id, IS_CHAT)
         .where(Conversation.last_sequence > ConversationMember.last_read_sequence)
+        .limit(MAX_UNREAD_COUNT)
     )
-    return int(unread_count or 0)
+    return (await session.scalars(select(func.count()).select_from(messages.subquery()))).one()

@@ -34,15 +34,21 @@ async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: U
 async def list_blocks(
     session: AsyncSession, *, blocker_id: UUID, cursor: str | None, limit: int, now: datetime
 ) -> Page[BlockRead]:
-    query = (
-        select(*SUMMARY_COLUMNS, Block.created_at)
-        .join_from(Block, User, User.id == Block.blocked_id)
+    blocks = (
+        select(Block.blocked_id, Block.created_at)
         .where(Block.blocker_id == blocker_id)
         .order_by(Block.created_at.desc(), Block.blocked_id.desc())
         .limit(limit + 1)
     )
     if cursor:
-        query = query.where(tuple_(Block.created_at, Block.blocked_id) < decode_cursor(cursor, TIME_AND_ID_KEY))
+        blocks = blocks.where(tuple_(Block.created_at, Block.blocked_id) < decode_cursor(cursor, TIME_AND_ID_KEY))
+    # The limit precedes the join, so that only the page's users are read.
+    page = blocks.subquery()
+    query = (
+        select(*SUMMARY_COLUMNS, page.c.created_at)
+        .join_from(page, User, User.id == page.c.blocked_id)
+        .order_by(page.c.created_at.desc(), page.c.blocked_id.desc())
+    )
     rows, next_cursor = split_page((await session.execute(query)).all(), limit, lambda row: (row.created_at, row.id))
     items = [BlockRead(user=build_user_summary(row, now), created_at=row.created_at) for row in rows]
     return Page[BlockRead](items=items, next_cursor=next_cursor)

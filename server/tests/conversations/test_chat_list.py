@@ -121,3 +121,10 @@ async def test_list_costs_a_fixed_number_of_statements(context, player, friend):
         await list_chats(player)
 
     assert len(statements) == 4
+
+
+async def test_total_unread_count_stops_at_100(context, player, friend, chat_id, group_id):
+    for conversation_id in [chat_id, group_id] * 51:
+        await send_text(context, friend, conversation_id, "hello")
+
+    assert await get_unread_count(player) == 100
