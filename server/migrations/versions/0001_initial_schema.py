@@ -129,7 +129,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
-    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
     op.create_table(
         "consent_requests",
         sa.Column("state_digest", sa.Text(), nullable=False),
@@ -185,6 +185,12 @@ def upgrade() -> None:
         op.f("ix_follows_followed_id_created_at_follower_id"),
         "follows",
         ["followed_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followed_id"),
+        "follows",
+        ["follower_id", "created_at", "followed_id"],
         unique=False,
     )
     op.create_table(
@@ -996,6 +1002,7 @@ def downgrade() -> None:
     op.drop_index("uq_game_accounts_primary", table_name="game_accounts", postgresql_where=sa.text("is_primary"))
     op.drop_index(op.f("ix_game_accounts_user_id"), table_name="game_accounts")
     op.drop_table("game_accounts")
+    op.drop_index(op.f("ix_follows_follower_id_created_at_followed_id"), table_name="follows")
     op.drop_index(op.f("ix_follows_followed_id_created_at_follower_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
@@ -1003,7 +1010,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_consent_requests_user_id"), table_name="consent_requests")
     op.drop_index(op.f("ix_consent_requests_expires_at"), table_name="consent_requests")
     op.drop_table("consent_requests")
-    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index("uq_users_handle_lowercase", table_name="users")
     op.drop_index(

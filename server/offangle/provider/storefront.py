@@ -2,15 +2,18 @@
 
 from datetime import datetime
 from functools import cached_property
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from pydantic import Field
 
 from offangle.provider.record import Record
+from offangle.provider.search_text import normalize_text
 
 ItemType = Literal["skin", "charm", "spray", "card", "title", "flex", "unknown"]
 # "points" are bought with money, "credits" are earned by playing, and "radianite" upgrades skins.
 Currency = Literal["points", "credits", "radianite", "unknown"]
+# Keeps the cursor of an item with a long or non-Latin name within `MAX_CURSOR_LENGTH`.
+MAX_SORT_TEXT_LENGTH = 40
 
 
 class CatalogItem(Record):
@@ -33,6 +36,17 @@ class CatalogBundle(Record):
     image_url: str | None = None
 
 
+class SearchEntry(NamedTuple):
+    sort_key: tuple[str, str]
+    text: str
+    item: CatalogItem
+
+
+def build_search_entry(item: CatalogItem) -> SearchEntry:
+    text = normalize_text(f"{item.name} {item.weapon_name or item.type}")
+    return SearchEntry((text[:MAX_SORT_TEXT_LENGTH], item.id), text, item)
+
+
 class ItemCatalog(Record):
     items: list[CatalogItem] = Field(default_factory=list)
     bundles: list[CatalogBundle] = Field(default_factory=list)
@@ -44,6 +58,11 @@ class ItemCatalog(Record):
     @cached_property
     def bundles_by_id(self) -> dict[str, CatalogBundle]:
         return {bundle.id: bundle for bundle in self.bundles}
+
+    @cached_property
+    def search_entries(self) -> list[SearchEntry]:
+        """The named items in the order of `sort_key`."""
+        return sorted((build_search_entry(item) for item in self.items if item.name), key=lambda entry: entry.sort_key)
 
 
 class Price(Record):

@@ -156,3 +156,15 @@ async def test_running_fetch_does_not_delay_callers_that_have_a_copy(context, cl
 
     fetching_call.cancel()
     assert content.acts[0].name == "Stored"
+
+
+async def test_unchanged_item_catalog_is_reused(http_provider):
+    assert await http_provider.get_item_catalog() is await http_provider.get_item_catalog()
+
+
+async def test_item_catalog_gains_an_item_after_its_source_expires(http_provider, mock, clock):
+    await http_provider.get_item_catalog()
+    mock.records["content"]["skinLevels"] = [{"id": "SKIN-2", "name": "Hoarfrost"}]
+    clock.advance(timedelta(hours=6))
+
+    assert (await http_provider.get_item_catalog()).items_by_id["skin-2"].name == "Hoarfrost"

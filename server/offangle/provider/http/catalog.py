@@ -35,6 +35,9 @@ class HttpCatalog:
             if url
         ]
         self._bundles = CachedRecord(redis, clock, "bundles", ItemCatalog(), self._fetch_bundles)
+        # Reused until a source changes, because a catalog builds its indexes on first use.
+        self._merged_catalog = ItemCatalog()
+        self._merged_sources: list[ItemCatalog] = []
 
     async def get_content(self) -> Content:
         official, illustrated = await asyncio.gather(self._official.get_value(), self._maps.get_value())
@@ -53,9 +56,14 @@ class HttpCatalog:
             self._bundles.get_value(),
             asyncio.gather(*(item_list.get_value() for item_list in self._item_lists)),
         )
-        # The catalog can lag a patch, and the official content then names its missing items.
-        items = {item.id: item for catalog in (official.catalog, *item_lists) for item in catalog.items}
-        return ItemCatalog(items=list(items.values()), bundles=bundles.bundles)
+        sources = [official.catalog, bundles, *item_lists]
+        if sources != self._merged_sources:
+            # The catalog can lag a patch, and the official content then names its missing items.
+            items = {item.id: item for catalog in (official.catalog, *item_lists) for item in catalog.items}
+            self._merged_catalog = ItemCatalog(items=list(items.values()), bundles=bundles.bundles)
+        # Also replaces equal copies, so that the next comparison is by identity.
+        self._merged_sources = sources
+        return self._merged_catalog
 
     async def _fetch_official_content(self) -> OfficialContent:
         return parse_content(await self._client.get_json(self._settings.content_url, self._settings.api_key_headers))
