@@ -81,16 +81,24 @@ async def list_latest_notes(session: AsyncSession, case_ids: list[UUID]) -> dict
 
 
 async def list_cases(
-    session: AsyncSession, context: AppContext, *, status: CaseStatus, cursor: str | None, limit: int
+    session: AsyncSession,
+    context: AppContext,
+    *,
+    moderator_id: UUID,
+    status: CaseStatus,
+    cursor: str | None,
+    limit: int,
 ) -> Page[CaseRead]:
     """List open cases from the oldest, or resolved cases from the latest decision."""
     cursor_key = decode_cursor(cursor, TIME_AND_ID_KEY) if cursor else None
+    # Notes can identify a reporter, so a moderator never reads a case about themselves.
+    query = CASE_QUERY.where(ModerationCase.author_id != moderator_id)
     if status is CaseStatus.OPEN:
-        query = CASE_QUERY.where(IS_OPEN).order_by(ModerationCase.created_at, ModerationCase.id)
+        query = query.where(IS_OPEN).order_by(ModerationCase.created_at, ModerationCase.id)
         if cursor_key:
             query = query.where(tuple_(ModerationCase.created_at, ModerationCase.id) > cursor_key)
     else:
-        query = CASE_QUERY.where(~IS_OPEN).order_by(ModerationCase.resolved_at.desc(), ModerationCase.id.desc())
+        query = query.where(~IS_OPEN).order_by(ModerationCase.resolved_at.desc(), ModerationCase.id.desc())
         if cursor_key:
             query = query.where(tuple_(ModerationCase.resolved_at, ModerationCase.id) < cursor_key)
     rows, next_cursor = split_page(

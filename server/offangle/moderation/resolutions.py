@@ -55,8 +55,8 @@ async def resolve_case(
 ) -> ModerationCase:
     """Apply and record `resolution`. Repeating the recorded one changes nothing, so a request can be retried."""
     case = await session.get(ModerationCase, case_id)
-    if case is None:
-        raise NotFoundError("case_not_found", f"case_id={case_id} does not exist")
+    if case is None or case.author_id == moderator_id:
+        raise NotFoundError("case_not_found", f"case_id={case_id} is not in the queue of moderator_id={moderator_id}")
     if case.resolution is resolution:
         return case
 

@@ -28,14 +28,16 @@ async def create_report(
 
 @router.get("/moderation-cases")
 async def list_moderation_cases(
-    _moderator: Moderator,
+    moderator: Moderator,
     session: DatabaseSession,
     context: Context,
     status: CaseStatus = CaseStatus.OPEN,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[CaseRead]:
-    return await queue.list_cases(session, context, status=status, cursor=cursor, limit=limit)
+    return await queue.list_cases(
+        session, context, moderator_id=moderator.id, status=status, cursor=cursor, limit=limit
+    )
 
 
 @router.put("/moderation-cases/{case_id}/resolution", status_code=204)

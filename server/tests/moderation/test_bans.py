@@ -63,8 +63,8 @@ async def test_ban_refuses_messages_on_a_new_socket(app, author, player, moderat
         assert (await request_message(socket, chat_id))["code"] == "banned"
 
 
-async def test_moderator_cannot_be_banned(player, moderator):
-    await create_reports([player], "user", moderator.id)
+async def test_moderator_cannot_be_banned(create_player, player, moderator):
+    await create_reports([player], "user", (await create_player(role="moderator")).id)
     [case] = await list_cases(moderator)
 
     assert get_error(await send_resolution(moderator, case, "banned")) == (403, "cannot_ban_moderator")

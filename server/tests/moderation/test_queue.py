@@ -138,6 +138,22 @@ async def test_only_one_of_two_concurrent_resolutions_applies(author, player, mo
     assert outcome in [("banned", True, True), ("dismissed", False, False)]
 
 
+async def test_moderator_does_not_see_cases_about_themselves(create_player, player, moderator):
+    await create_reports([player], "user", moderator.id)
+    await resolve_only_case(await create_player(role="moderator"), "dismissed")
+    await create_reports([player], "post", (await create_post(moderator))["id"])
+
+    assert [await list_cases(moderator, status=status) for status in ["open", "resolved"]] == [[], []]
+
+
+async def test_moderator_cannot_restore_their_own_hidden_post(create_player, reporters, player, moderator):
+    await create_reports(reporters, "post", (await create_post(moderator))["id"])
+    [case] = await list_cases(await create_player(role="moderator"))
+
+    assert get_error(await send_resolution(moderator, case, "dismissed")) == (404, "case_not_found")
+    assert await list_texts(player) == []
+
+
 async def test_decision_outlives_its_deleted_moderator(create_player, author, player, moderator):
     await create_reports([player], "user", author.id)
     await resolve_only_case(moderator, "dismissed")
