@@ -3,13 +3,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from 'Api/ApiContext';
 import { isTransientError } from 'Api/ApiError';
 import { useSocketEvent, useSocketResync } from 'Api/SocketContext';
-import { addMessage, mergeNewestPage, mergeOlderPage, removeMessage } from 'Utils/messageLog';
+import { addMessage, mergeNewestPage, mergeOlderPage, mergeReloadedPage, removeMessage } from 'Utils/messageLog';
 
 import { buildConversationParams } from './chats';
 
 export const MESSAGES_KEY = ['messages'];
 const LOG_LIFETIME_MS = 30 * 60 * 1000;
-const MAX_GAP_FETCH_RETRIES = 5;
+const MAX_CATCH_UP_RETRIES = 5;
 
 export function getMessagesKey(conversationId) {
     return [...MESSAGES_KEY, conversationId];
@@ -44,22 +44,36 @@ export function useMessageLog(conversationId) {
         // It compares by index, so a new message would copy every older one and render every row again.
         structuralSharing: false,
         refetchOnMount: 'always',
-        // A refetch would drop the older pages that the user is reading. The gap fetch covers both cases.
+        // A refetch would drop the older pages that the user is reading. `resync` covers both cases.
         refetchOnWindowFocus: false,
         refetchOnReconnect: false
     };
     const query = useQuery(queryOptions);
 
-    const gapFetch = useMutation({
+    const catchUpOptions = {
         // Runs one at a time, so that the first fetch of a burst makes the others unnecessary.
-        scope: { id: `gapFetch/${conversationId}` },
-        retry: (failureCount, error) => failureCount < MAX_GAP_FETCH_RETRIES && isTransientError(error),
+        scope: { id: `catchUp/${conversationId}` },
+        retry: (failureCount, error) => failureCount < MAX_CATCH_UP_RETRIES && isTransientError(error)
+    };
+
+    const gapFetch = useMutation({
+        ...catchUpOptions,
         async mutationFn(requiredSequence) {
             const { syncedSequence } = await queryClient.ensureQueryData(queryOptions);
             if (syncedSequence < requiredSequence) {
                 const page = await fetchPage({ after_sequence: syncedSequence });
                 updateLog((log) => mergeNewestPage(log, page, syncedSequence));
             }
+        }
+    });
+
+    // Missed events include removals (a hidden message, a deleted sender), which a gap fetch does not report.
+    const resync = useMutation({
+        ...catchUpOptions,
+        async mutationFn() {
+            await queryClient.ensureQueryData(queryOptions);
+            const page = await fetchPage();
+            updateLog((log) => log && mergeReloadedPage(log, page));
         }
     });
 
@@ -77,7 +91,7 @@ export function useMessageLog(conversationId) {
         }
     });
     useSocketEvent('message_hidden', (event) => updateLog((log) => removeMessage(log, event.message_id)));
-    useSocketResync(() => gapFetch.mutate(Infinity));
+    useSocketResync(() => resync.mutate());
 
     return { query, olderPage };
 }

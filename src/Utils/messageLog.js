@@ -52,6 +52,22 @@ export function mergeNewestPage(log = EMPTY_LOG, page, afterSequence) {
     });
 }
 
+/**
+ * Replaces the newest messages with a page that was fetched without `after_sequence`, which drops those that the server
+ * has removed. Older messages stay if no gap separates them from the page.
+ *
+ * @param {MessageLog} log
+ * @param {MessagePage} page
+ */
+export function mergeReloadedPage(log, page) {
+    const afterSequence = page.next_cursor === null ? 0 : page.items.at(-1).sequence - 1;
+    const isContiguous =
+        afterSequence <= log.syncedSequence && log.messages.some(({ sequence }) => sequence <= afterSequence);
+    return isContiguous
+        ? mergeNewestPage(log, { ...page, next_cursor: null }, afterSequence)
+        : mergeNewestPage(log, page, 0);
+}
+
 /** Appends the page that was fetched with `cursor`, unless the log has been replaced since. */
 export function mergeOlderPage(log, page, cursor) {
     return log?.olderCursor === cursor

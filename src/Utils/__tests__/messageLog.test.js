@@ -1,6 +1,6 @@
 import { buildMessage, buildMessagePage } from 'Test/chatBuilders';
 
-import { addMessage, mergeNewestPage, mergeOlderPage } from '../messageLog';
+import { addMessage, mergeNewestPage, mergeOlderPage, mergeReloadedPage } from '../messageLog';
 
 function buildPage(sequences, overrides) {
     return buildMessagePage(
@@ -51,4 +51,18 @@ it('ignores an older page that was requested before the log restarted', () => {
     const log = createLog([90, 89], { next_cursor: 'before-89' });
 
     expect(listSequences(mergeOlderPage(log, buildPage([2, 1]), 'before-3'))).toEqual([90, 89]);
+});
+
+it.each([
+    ['keeps older messages and drops a removed one', [7, 6, 4], 'before-4', [[7, 6, 4, 3], 'before-3']],
+    ['drops older messages beyond a gap', [90, 89], 'before-89', [[90, 89], 'before-89']],
+    ['takes the cursor of a page that reaches further back', [6, 2], 'before-2', [[6, 2], 'before-2']],
+    ['replaces the log with a page that holds the whole history', [6], null, [[6], null]]
+])('a reload %s', (_behavior, sequences, cursor, expected) => {
+    const log = mergeReloadedPage(
+        createLog([6, 5, 4, 3], { next_cursor: 'before-3' }),
+        buildPage(sequences, { next_cursor: cursor })
+    );
+
+    expect([listSequences(log), log.olderCursor]).toEqual(expected);
 });

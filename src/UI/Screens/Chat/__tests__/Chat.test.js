@@ -129,13 +129,22 @@ it('fetches the messages before a live one that skips a sequence number', async 
 });
 
 it('fetches what it missed after a resync event', async () => {
-    const { socket, server, messages } = await renderChat();
+    const { socket, messages } = await renderChat();
     messages.unshift(buildMessage(2));
 
     await socket.emit({ type: 'resync' });
 
-    await screen.findByText('Message 2');
-    expect(server.getRequests(MESSAGES_ROUTE).at(-1).query).toEqual({ after_sequence: '1' });
+    await waitFor(() => expect(listBodies()).toEqual(['Message 2', 'Message 1']));
+});
+
+it('removes a message that was hidden during a disconnection', async () => {
+    const { socket, messages } = await renderChat({ messages: [buildMessage(2), buildMessage(1)] });
+    await socket.disconnect();
+    messages.pop();
+
+    await socket.restore();
+
+    await waitFor(() => expect(listBodies()).toEqual(['Message 2']));
 });
 
 it('removes a message that a moderator hid', async () => {
@@ -229,6 +238,16 @@ it('replaces the input with an explanation for a banned user', async () => {
 
     expect(screen.getByText(/Your account is banned/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it('keeps the message that reveals a ban', async () => {
+    const { server } = await renderChat({ frameHandlers: { message: () => Promise.reject({ code: 'banned' }) } });
+    server.routes['GET /me'] = buildCurrentUser({ is_banned: true });
+
+    await sendMessage('On my way');
+
+    await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+    expect(screen.getByText('On my way')).toBeOnTheScreen();
 });
 
 it('says so when the chat no longer exists', async () => {

@@ -73,6 +73,16 @@ it('keeps a refused comment and resends it with the same id', async () => {
     expect(secondRequest.body).toEqual({ client_id: firstRequest.body.client_id, text: 'Count me in' });
 });
 
+it('explains a ban and keeps the comment', async () => {
+    await renderPostDetail({ [CREATE_ROUTE]: buildErrorResponse(403, 'banned') });
+    await typeComment('Count me in');
+
+    fireEvent.press(getSendButton());
+
+    expect(await screen.findByText(/Your account is banned/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Count me in');
+});
+
 it('accepts 500 emoji and refuses 501', async () => {
     await renderPostDetail();
 
