@@ -8,8 +8,10 @@ import { createApi } from 'Api/createApi';
 import { probeServer } from 'Queries/connectivity';
 import { CURRENT_USER_KEY } from 'Queries/currentUser';
 import { clearPersistedCache, createSessionCache } from 'Queries/queryClient';
-import { SessionContext } from 'Queries/session';
+import { END_SESSION_KEY, SessionContext } from 'Queries/session';
 import { useServices } from 'Services';
+import { useToast } from 'UI/Components';
+import { getErrorMessage } from 'Utils/errors';
 
 /** Reads the stored token, then provides the session, its HTTP client and its query cache. */
 export function SessionProvider({ children }) {
@@ -40,6 +42,7 @@ export function SessionProvider({ children }) {
 /** Keyed by the token, so that nothing in memory passes from one user to the next. */
 function SessionScope({ token, isRestored, onTokenChange, children }) {
     const { config, tokenStore } = useServices();
+    const { showToast } = useToast();
     const [cache] = useState(createSessionCache);
 
     const { session, api } = useMemo(() => {
@@ -56,9 +59,18 @@ function SessionScope({ token, isRestored, onTokenChange, children }) {
             onTokenChange(newToken);
         }
 
+        function expireSession(error) {
+            // Signing out or deleting the account makes other requests and the socket fail with 401 too.
+            const isExpected = hasEnded || cache.queryClient.isMutating({ mutationKey: END_SESSION_KEY }) > 0;
+            if (!isExpected) {
+                showToast({ message: getErrorMessage(error) });
+            }
+            replaceToken(null);
+        }
+
         function handleError(error) {
             if (error.status === 401 && token !== null) {
-                replaceToken(null);
+                expireSession(error);
             } else if (error.code === 'banned') {
                 cache.queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });
             } else if (isTransientError(error)) {
@@ -75,7 +87,7 @@ function SessionScope({ token, isRestored, onTokenChange, children }) {
             },
             api: createApi({ baseUrl: config.apiUrl, token, onError: handleError })
         };
-    }, [cache, config, isRestored, onTokenChange, token, tokenStore]);
+    }, [cache, config, isRestored, onTokenChange, showToast, token, tokenStore]);
 
     useEffect(() => cache.close, [cache]);
 

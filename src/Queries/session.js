@@ -8,6 +8,8 @@ import { useCurrentUserQuery } from './currentUser';
 import { deleteStoredValues } from './storedValues';
 
 export const SessionContext = createContext(null);
+/** The key of the mutations with which the user ends the session. */
+export const END_SESSION_KEY = ['endSession'];
 
 /**
  * @returns {{ isSignedIn: boolean, isRestored: boolean, startSession: (token: string) => Promise<void>,
@@ -50,6 +52,7 @@ export function useSignOut() {
     const api = useApi();
     const clearLocalSession = useClearLocalSession();
     return useMutation({
+        mutationKey: END_SESSION_KEY,
         mutationFn: () => deleteServerSession(api),
         onSuccess: clearLocalSession
     });

@@ -12,6 +12,8 @@ import { Button } from 'UI/Components';
 import { Text } from 'UI/Primitives';
 import { QueryFallback } from 'UI/Widgets';
 
+const EXPIRY_NOTICE = 'You’ve been signed out. Sign in again to continue.';
+
 const cacheStorage = createAsyncStorage('query-cache');
 
 function DraftScreen() {
@@ -82,6 +84,15 @@ describe('signing out', () => {
         await waitFor(() => expect(server.routes['DELETE /sessions/current']).toHaveBeenCalled());
     });
 
+    it('shows no expiry notice for the 401 that it causes', async () => {
+        const { server } = await renderWithSavedDraft();
+        server.routes['DELETE /sessions/current'] = buildErrorResponse(401, 'unauthorized');
+
+        await signOutAndWait();
+
+        expect(screen.queryByText(EXPIRY_NOTICE)).toBeNull();
+    });
+
     it('clears the persisted cache', async () => {
         await renderWithSavedDraft();
         await waitFor(async () =>
@@ -110,6 +121,12 @@ describe('a 401', () => {
         await expireSession(rendered);
 
         expect(await rendered.services.tokenStore.getToken()).toBeNull();
+    });
+
+    it('says why the user must sign in again', async () => {
+        await expireSession(await renderWithSavedDraft());
+
+        expect(screen.getByText(EXPIRY_NOTICE)).toBeOnTheScreen();
     });
 
     it('does not prevent signing in when it arrives while signed out', async () => {

@@ -11,7 +11,8 @@ export function DeletionSheet({ onClose }) {
     const { showToast } = useToast();
     const [typedWord, setTypedWord] = useState('');
     const { mutate, isPending, error } = useDeleteAccount({
-        onDeleted: () => showToast({ message: t('deleteAccount.deleted') })
+        onDeleted: () => showToast({ message: t('deleteAccount.deleted') }),
+        onUnconfirmed: () => showToast({ message: t('deleteAccount.unconfirmed'), tone: 'error' })
     });
     const word = t('deleteAccount.confirmWord');
 

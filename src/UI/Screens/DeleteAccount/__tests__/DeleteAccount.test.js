@@ -33,6 +33,18 @@ it('clears the token and the drafts after deletion', async () => {
     expect(await userValues.getAllKeys()).toEqual([]);
 });
 
+it('clears the drafts and claims no deletion after a 401', async () => {
+    const userValues = createAsyncStorage('user-values');
+    await userValues.setItem('user-1/draft', '"My draft"');
+    await renderScreen(DeleteAccountScreen, { routes: { 'DELETE /me': buildErrorResponse(401, 'unauthorized') } });
+    await typeConfirmation('DELETE');
+
+    await pressButton('Delete forever');
+
+    await screen.findByText(/before we could confirm the deletion/);
+    expect(await userValues.getAllKeys()).toEqual([]);
+});
+
 it('keeps the session when deletion fails', async () => {
     const routes = { 'DELETE /me': buildErrorResponse(429, 'rate_limited') };
     const { services } = await renderScreen(DeleteAccountScreen, { routes });
