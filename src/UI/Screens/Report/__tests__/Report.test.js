@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildPage, buildProfile } from 'Test/builders';
 import { buildErrorResponse } from 'Test/fakeServer';
@@ -15,9 +15,10 @@ async function renderFilledReport({ response = RECEIPT, note = 'Sells accounts',
         params: { targetType: 'post', targetId: 'post-1' },
         routes: { 'POST /reports': response, 'PUT /users/{user_id}/block': null }
     });
-    fireEvent.press(await screen.findByRole('radio', { name: /Spam or scam/ }));
-    fireEvent.changeText(screen.getByLabelText('Note'), note);
-    await waitFor(() => expect(screen.getByRole('radio', { name: /Spam or scam/ })).toBeChecked());
+    const reason = await screen.findByRole('radio', { name: /Spam or scam/ });
+    // Formik validates asynchronously after each change.
+    await act(async () => fireEvent.press(reason));
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), note));
     return result;
 }
 
