@@ -3,6 +3,12 @@ import InAppBrowser from 'react-native-inappbrowser-reborn';
 import { ServiceError } from '../ServiceError';
 
 const REDIRECT_URI = 'offangle://link';
+const BROWSER_OPTIONS = {
+    // Without shared cookies, iOS lets the player sign in to a different game account on each link.
+    ephemeralWebSession: true,
+    // Otherwise Android closes the page when the player switches apps to read a two-factor code.
+    showInRecents: true
+};
 
 /** @type {import('../interfaces').AuthBrowser} */
 export const authBrowser = {
@@ -10,8 +16,7 @@ export const authBrowser = {
 
     async openAuthSession(url) {
         try {
-            // Without shared cookies, iOS lets the player sign in to a different game account on each link.
-            const result = await InAppBrowser.openAuth(url, REDIRECT_URI, { ephemeralWebSession: true });
+            const result = await InAppBrowser.openAuth(url, REDIRECT_URI, BROWSER_OPTIONS);
             return result.type === 'success' ? result.url : null;
         } catch (error) {
             throw new ServiceError('browser_unavailable', `InAppBrowser.openAuth failed: ${error.message}`);

@@ -10,7 +10,10 @@ it('resolves to the redirect URL', async () => {
     InAppBrowser.openAuth.mockResolvedValue({ type: 'success', url: 'offangle://link?code=1&state=2' });
 
     expect(await authBrowser.openAuthSession(CONSENT_URL)).toBe('offangle://link?code=1&state=2');
-    expect(InAppBrowser.openAuth).toHaveBeenCalledWith(CONSENT_URL, 'offangle://link', { ephemeralWebSession: true });
+    expect(InAppBrowser.openAuth).toHaveBeenCalledWith(CONSENT_URL, 'offangle://link', {
+        ephemeralWebSession: true,
+        showInRecents: true
+    });
 });
 
 it.each(['cancel', 'dismiss'])('resolves to null on a %s result', async (type) => {
