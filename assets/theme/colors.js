@@ -56,11 +56,5 @@ export const roleColors = {
     sentinel: { glyph: '#8CDFFF', tile: '#18386A' }
 };
 
-export const offerTints = {
-    ember: '#FF6E5A',
-    glacier: '#46AAFF',
-    gilded: '#EBAF6E',
-    circuit: '#28D7AF',
-    blossom: '#FF78BE',
-    aurora: '#A078FF'
-};
+/** For an item without an `accent_color`. */
+export const DEFAULT_OFFER_TINT = '#A078FF';

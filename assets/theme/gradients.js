@@ -34,7 +34,7 @@ export const gradients = {
 };
 
 /**
- * @param {string} tint An opaque color, such as a value of `offerTints`.
+ * @param {string} tint An opaque color, such as an item's `accent_color`.
  * @returns {{ fill: LinearGradient, border: LinearGradient }}
  */
 export function createOfferGradients(tint) {

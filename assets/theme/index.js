@@ -1,4 +1,4 @@
-export { colors, offerTints, resolveColor, roleColors, withOpacity } from './colors';
+export { colors, DEFAULT_OFFER_TINT, resolveColor, roleColors, withOpacity } from './colors';
 export { createOfferGradients, gradients } from './gradients';
 export { radii, sizes, spacing } from './layout';
 export { motion } from './motion';

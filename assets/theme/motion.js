@@ -6,7 +6,6 @@ export const motion = {
     /** Replaces movement while Reduce Motion is on. */
     reducedDuration: 150,
     enterDuration: 300,
-    exitDuration: 200,
     progressDuration: 600,
     like: { scale: 1.25, duration: 300 },
     stagger: { delay: 60, rise: 12, duration: 300 },

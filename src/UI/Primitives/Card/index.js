@@ -20,7 +20,7 @@ const TINT_GLOW_SIZE = 240;
  *
  * @param {object} props
  * @param {keyof typeof VARIANT_GRADIENTS} [props.variant]
- * @param {string} [props.tint] An opaque color, such as `offerTints.ember`, that lights the card from above.
+ * @param {string} [props.tint] An opaque color, such as an item's `accent_color`, that lights the card from above.
  * @param {number} [props.padding] Defaults to 12.
  * @param {number} [props.radius] Defaults to 16.
  * @param {number} [props.borderWidth] Defaults to 1.

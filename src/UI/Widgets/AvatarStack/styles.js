@@ -6,6 +6,5 @@ export const OUTLINE_WIDTH = 2;
 
 export const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
-    outline: { padding: OUTLINE_WIDTH, backgroundColor: colors.sheetBackground },
-    clusterFront: { position: 'absolute', right: -OUTLINE_WIDTH, bottom: -OUTLINE_WIDTH }
+    outline: { padding: OUTLINE_WIDTH, backgroundColor: colors.sheetBackground }
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { offerTints, radii, withOpacity } from 'Assets/theme';
+import { DEFAULT_OFFER_TINT, radii, withOpacity } from 'Assets/theme';
 import { ListRow } from 'UI/Components';
 import { Card, Text } from 'UI/Primitives';
 import { formatItemName, formatItemType } from 'Utils/store';
@@ -21,7 +21,7 @@ const TILE_OPACITY = 0.16;
  * @param {import('react').ReactNode} [props.detail] Shown after the item's type.
  */
 export function ItemRow({ item, detail }) {
-    const backgroundColor = withOpacity(item.accent_color ?? offerTints.aurora, TILE_OPACITY);
+    const backgroundColor = withOpacity(item.accent_color ?? DEFAULT_OFFER_TINT, TILE_OPACITY);
 
     return (
         <ListRow

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { offerTints } from 'Assets/theme';
+import { DEFAULT_OFFER_TINT } from 'Assets/theme';
 import { Badge } from 'UI/Components';
 import { Card, Text } from 'UI/Primitives';
 import { formatItemName, formatItemType, getBadgePercent } from 'Utils/store';
@@ -35,7 +35,7 @@ export function OfferCard({
 
     return (
         <Card
-            tint={item.type === 'skin' ? (item.accent_color ?? offerTints.aurora) : undefined}
+            tint={item.type === 'skin' ? (item.accent_color ?? DEFAULT_OFFER_TINT) : undefined}
             style={[styles.card, isCompact && styles.compactCard]}
         >
             <View style={[styles.art, hasBadgeSpace && styles.artUnderBadge]}>
