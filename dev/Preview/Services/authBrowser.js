@@ -7,16 +7,16 @@ const CLOSE_POLL_INTERVAL_MS = 200;
 function waitForRedirect(popup) {
     return new Promise((resolve) => {
         // A cross-origin window emits no event when it closes.
-        const pollTimer = setInterval(() => popup.closed && settle(null), CLOSE_POLL_INTERVAL_MS);
+        const pollTimer = setInterval(() => popup.closed && finishSession(null), CLOSE_POLL_INTERVAL_MS);
         window.addEventListener('message', handleMessage);
 
         function handleMessage(event) {
             if (event.source === popup && event.origin === window.location.origin) {
-                settle(event.data.redirectUrl);
+                finishSession(event.data.redirectUrl);
             }
         }
 
-        function settle(redirectUrl) {
+        function finishSession(redirectUrl) {
             clearInterval(pollTimer);
             window.removeEventListener('message', handleMessage);
             popup.close();

@@ -28,7 +28,7 @@ class FakePurchaseVerifier:
     def __init__(self, redis: Redis) -> None:
         self._redis = redis
 
-    async def verify(self, receipt: str) -> list[StoreTransaction]:
+    async def verify_receipt(self, receipt: str) -> list[StoreTransaction]:
         if await get_outcome(self._redis) is CheckoutOutcome.UNVERIFIABLE:
             raise VerifierUnavailableError
         return await load_transactions(self._redis, receipt)

@@ -18,7 +18,7 @@ class FakePushSender:
     def __init__(self, redis: Redis) -> None:
         self._redis = redis
 
-    async def send(self, device_tokens: Sequence[str], message: PushMessage) -> Collection[str]:
+    async def send_message(self, device_tokens: Sequence[str], message: PushMessage) -> Collection[str]:
         entries = [SentPushMessage(**dict(message), token=token).model_dump_json() for token in device_tokens]
         pipeline = self._redis.pipeline()
         pipeline.lpush(LOG_KEY, *entries)

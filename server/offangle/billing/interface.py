@@ -20,7 +20,7 @@ class VerifierUnavailableError(Exception):
 
 
 class PurchaseVerifier(Protocol):
-    async def verify(self, receipt: str) -> Sequence[StoreTransaction]:
+    async def verify_receipt(self, receipt: str) -> Sequence[StoreTransaction]:
         """Return the receipt's transactions, oldest first, or none if the store does not recognize it for this app.
 
         `receipt` is untrusted client input. Raises `VerifierUnavailableError`.

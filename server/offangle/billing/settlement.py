@@ -38,7 +38,7 @@ def get_verifier(context: AppContext) -> PurchaseVerifier:
 async def verify_receipt(context: AppContext, receipt: str) -> Sequence[StoreTransaction]:
     try:
         async with asyncio.timeout(VERIFICATION_TIMEOUT_SECONDS):
-            return await get_verifier(context).verify(receipt)
+            return await get_verifier(context).verify_receipt(receipt)
     except (VerifierUnavailableError, TimeoutError) as error:
         raise UnavailableError("verification_unavailable", "the app store did not answer") from error
 

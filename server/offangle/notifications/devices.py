@@ -37,7 +37,7 @@ async def send_push(context: AppContext, message: PushMessage, *user_conditions:
     if not tokens or context.services.push_sender is None:
         return
     async with asyncio.timeout(PUSH_TIMEOUT_SECONDS):
-        unregistered_tokens = await context.services.push_sender.send(tokens, message)
+        unregistered_tokens = await context.services.push_sender.send_message(tokens, message)
     if unregistered_tokens:
         async with context.create_session.begin() as session:
             await session.execute(delete(DeviceToken).where(DeviceToken.token.in_(unregistered_tokens)))

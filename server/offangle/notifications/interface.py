@@ -12,5 +12,5 @@ class PushMessage(Schema):
 
 
 class PushSender(Protocol):
-    async def send(self, device_tokens: Sequence[str], message: PushMessage) -> Collection[str]:
+    async def send_message(self, device_tokens: Sequence[str], message: PushMessage) -> Collection[str]:
         """Send `message` to each device. Return the tokens that are no longer registered, which are then deleted."""

@@ -70,11 +70,11 @@ async def use_social_features(context, author, reader):
     await create_reports([reader], "post", post["id"])
 
 
-async def use_moderation_features(moderator, stranger):
-    await create_reports([moderator], "user", stranger.id)
+async def use_moderation_features(moderator, other_player):
+    await create_reports([moderator], "user", other_player.id)
     await resolve_only_case(moderator, "dismissed")
-    await block_player(moderator, stranger)
-    await block_player(stranger, moderator)
+    await block_player(moderator, other_player)
+    await block_player(other_player, moderator)
 
 
 @pytest.fixture

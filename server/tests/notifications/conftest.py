@@ -9,7 +9,7 @@ class RecordingPushSender:
         self.deliveries = []
         self.unregistered_tokens = set()
 
-    async def send(self, device_tokens, message):
+    async def send_message(self, device_tokens, message):
         self.deliveries += [(token, message) for token in device_tokens]
         return self.unregistered_tokens.intersection(device_tokens)
 

@@ -34,11 +34,11 @@ async def test_posts_with_equal_times_each_appear_once(author, player, feed):
 
 
 async def test_following_feed_merges_only_followed_authors(create_player, player, publish_in_order):
-    first, second, third, fourth, stranger = [await create_player() for _ in range(5)]
+    first, second, third, fourth, unfollowed_player = [await create_player() for _ in range(5)]
     for followed in (first, second, third, fourth):
         await player.client.put(f"/users/{followed.id}/follow")
     await publish_in_order(
-        (first, "1"), (second, "2"), (stranger, "x"), (third, "3"), (fourth, "4"), (first, "5"), (first, "6")
+        (first, "1"), (second, "2"), (unfollowed_player, "x"), (third, "3"), (fourth, "4"), (first, "5"), (first, "6")
     )
 
     assert await list_all_pages(player, feed="following", limit=2) == [["6", "5"], ["4", "3"], ["2", "1"]]

@@ -97,13 +97,13 @@ async def test_malformed_record_is_fetched_again_only_after_15_minutes(sync_matc
 
 
 async def test_observed_match_has_no_row(sync_matches, get_json):
-    await sync_matches(build_match(build_player(player_id="someone else")))
+    await sync_matches(build_match(build_player(player_id="other-player")))
 
     assert (await get_json("matches"))["items"] == []
 
 
 async def test_observed_match_is_not_fetched_again_the_next_day(sync_matches, provider, clock):
-    observed_match = build_match(build_player(player_id="someone else"))
+    observed_match = build_match(build_player(player_id="other-player"))
     await sync_matches(observed_match)
     clock.advance(timedelta(days=1))
 

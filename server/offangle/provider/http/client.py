@@ -50,7 +50,7 @@ class ProviderClient:
         cookies = CookieJar(DefaultCookiePolicy(allowed_domains=[]))
         self.httpx_client = httpx.AsyncClient(cookies=cookies, timeout=None, headers={"Accept": "application/json"})
 
-    async def send(self, request: httpx.Request, auth: httpx.Auth | None = None) -> httpx.Response:
+    async def send_request(self, request: httpx.Request, auth: httpx.Auth | None = None) -> httpx.Response:
         host = request.url.netloc.decode()
         await self._backoff.check_host(host)
         try:
@@ -68,4 +68,4 @@ class ProviderClient:
     async def get_json(
         self, url: str, headers: Mapping[str, str] | None = None, errors: ErrorsByStatus | None = None
     ) -> Any:
-        return read_json(await self.send(self.httpx_client.build_request("GET", url, headers=headers)), errors)
+        return read_json(await self.send_request(self.httpx_client.build_request("GET", url, headers=headers)), errors)

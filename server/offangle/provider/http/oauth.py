@@ -63,7 +63,7 @@ class OAuthClient:
     async def _request_tokens(self, form: dict[str, str], grant_error_class: type[ProviderError]) -> ProviderTokens:
         request = self._client.httpx_client.build_request("POST", self._settings.token_url, data=form)
         auth = httpx.BasicAuth(self._settings.client_id, self._settings.client_secret.get_secret_value())
-        response = await self._client.send(request, auth)
+        response = await self._client.send_request(request, auth)
         if response.is_client_error:
             error_code = read_error_code(response)
             if error_code in GRANT_ERROR_CODES:

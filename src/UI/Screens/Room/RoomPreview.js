@@ -44,7 +44,7 @@ function JoinFooter({ room }) {
 }
 
 /**
- * An open room as someone outside it sees it.
+ * An open room as a non-member sees it.
  *
  * @param {{ room: import('Queries/rooms').RoomDetail, onOpenMenu: () => void }} props
  */

@@ -18,7 +18,7 @@ export function useVoiceSwitchWarning() {
 }
 
 /**
- * Joins a room, after a confirmation if that ends another call or the room holds someone whom the user blocked.
+ * Joins a room, after a confirmation if that ends another call or the room has a member whom the user blocked.
  *
  * @param {{ onJoined?: (room: import('Queries/rooms').RoomDetail) => void }} [options]
  * @returns `requestJoin(room)`, `joiningRoomId`, and the `confirmationSheet` to render.

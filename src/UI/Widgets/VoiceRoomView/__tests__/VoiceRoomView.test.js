@@ -51,7 +51,7 @@ it('marks a member who has no audio connection', async () => {
     expect(screen.getByRole('button', { name: 'smokebreak, Host, Gold 2, Not connected' })).toBeVisible();
 });
 
-it('warns when someone whom the user blocked joins', async () => {
+it('warns when a player whom the user blocked joins', async () => {
     const { server, socket } = await renderConnectedRoom();
     const route = 'GET /rooms/{room_id}';
     server.routes[route] = { ...server.routes[route], has_blocked_member: true };
