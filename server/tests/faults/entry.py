@@ -9,7 +9,7 @@ from offangle.worker import create_worker
 
 
 class FilePushSender:
-    async def send(self, device_tokens, message):
+    async def send_message(self, device_tokens, message):
         with Path(os.environ["PUSH_LOG_PATH"]).open("a") as push_log:  # noqa: ASYNC230
             push_log.write(f"{message.body}\n")
         return []
