@@ -30,7 +30,7 @@ class Connection:
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
         self._queue: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_EVENTS)
 
-    def send(self, event: Event) -> None:
+    def send_event(self, event: Event) -> None:
         """Queue `event` for this socket only."""
         self.send_json(event.model_dump_json())
 

@@ -93,9 +93,9 @@ async def dispatch_frame(connection: Connection, protocol: SocketProtocol, text:
         frame = parse_frame(protocol, text)
         result = await run_frame_handler(connection, protocol, frame)
     except Exception as error:
-        connection.send(build_error_event(error, read_request_id(text)))
+        connection.send_event(build_error_event(error, read_request_id(text)))
         return
     if frame.request_id is not None:
-        connection.send(ReplyEvent(request_id=frame.request_id, result=result))
+        connection.send_event(ReplyEvent(request_id=frame.request_id, result=result))
     elif result is not None:
-        connection.send(result)
+        connection.send_event(result)

@@ -95,7 +95,7 @@ async def read_frames(connection: Connection, protocol: SocketProtocol) -> None:
 async def send_pings(connection: Connection) -> None:
     while time.monotonic() - connection.heartbeat_received_at < HEARTBEAT_TIMEOUT_SECONDS:
         await asyncio.sleep(PING_INTERVAL_SECONDS)
-        connection.send(PingEvent())
+        connection.send_event(PingEvent())
     connection.close(CloseCode.TIMEOUT)
 
 
@@ -126,7 +126,7 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
         except WebSocketException as error:
             await websocket.close(error.code, error.reason)
             return
-        connection.send(ReadyEvent())
+        connection.send_event(ReadyEvent())
         hub.add(connection)
         try:
             await run_handlers(connection, protocol.connect_handlers)

@@ -43,11 +43,13 @@ async def forward_events(
     try:
         async for activity in participant.watch_activity():
             connected_ids, speaker_ids = sorted(activity.connected_ids), sorted(activity.speaker_ids)
-            connection.send(AudioActivityEvent(room_id=room_id, connected_ids=connected_ids, speaker_ids=speaker_ids))
+            connection.send_event(
+                AudioActivityEvent(room_id=room_id, connected_ids=connected_ids, speaker_ids=speaker_ids)
+            )
         is_replaced = participant.is_removed and await is_voice_member(connection, room_id)
     except Exception:
         logger.exception("relay_events_failed")
-    connection.send(AudioHangupEvent(room_id=room_id, is_replaced=is_replaced))
+    connection.send_event(AudioHangupEvent(room_id=room_id, is_replaced=is_replaced))
     # Shielded, because the app answers a hangup with an offer, whose handler cancels this task.
     await asyncio.shield(exit_stack.aclose())
 
