@@ -16,6 +16,7 @@ from offangle.media.signed_urls import sign_media
 from offangle.moderation.models import IS_OPEN, ModerationCase, Report
 from offangle.moderation.schemas import CaseRead, CaseStatus, ReasonCount, ReportedContent
 from offangle.posts.models import Comment, ContentState, Post
+from offangle.posts.queries import build_limit
 from offangle.rooms.models import Room
 from offangle.users.models import User
 from offangle.users.serializers import build_user_summary
@@ -101,8 +102,9 @@ async def list_cases(
         query = query.where(~IS_OPEN).order_by(ModerationCase.resolved_at.desc(), ModerationCase.id.desc())
         if cursor_key:
             query = query.where(tuple_(ModerationCase.resolved_at, ModerationCase.id) < cursor_key)
+    # With the limit as a parameter, the prepared plan expects a tenth of all cases and hashes the joined tables.
     rows, next_cursor = split_page(
-        (await session.execute(query.limit(limit + 1))).all(),
+        (await session.execute(query.limit(build_limit(limit + 1)))).all(),
         limit,
         lambda row: (row.ModerationCase.resolved_at or row.ModerationCase.created_at, row.ModerationCase.id),
     )
