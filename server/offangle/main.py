@@ -1,5 +1,7 @@
 """Production entry: `uvicorn offangle.main:app` and `celery --app offangle.main:worker`."""
 
+import gc
+
 from offangle.app import create_app
 from offangle.core.clock import SystemClock
 from offangle.core.context import Services, create_redis
@@ -28,3 +30,5 @@ def create_services() -> Services:
 configure_logging(settings.log_level)
 app = create_app(settings, create_services())
 worker = create_worker(settings, create_services)
+# Imported modules live as long as the process, and scanning them would pause every request during a full collection.
+gc.freeze()
