@@ -14,7 +14,7 @@ from tests.support import get_error
 async def test_body_over_64_kb_is_refused_with_a_code(player):
     response = await player.client.post("/posts", json={"text": "a" * 64 * 1024})
 
-    assert get_error(response) == (413, "body_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_endless_body_without_content_length_is_refused(client):
@@ -22,7 +22,7 @@ async def test_endless_body_without_content_length_is_refused(client):
         while True:
             yield b" " * 1024
 
-    assert get_error(await client.post("/sessions", content=generate_chunks())) == (413, "body_too_large")
+    assert get_error(await client.post("/sessions", content=generate_chunks())) == (413, "payload_too_large")
 
 
 async def test_unexpected_error_has_a_code_and_a_request_id(app):

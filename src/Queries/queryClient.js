@@ -8,23 +8,24 @@ import { keepFirstPages } from './pagedQuery';
 
 // Change it when a persisted response changes shape: the next launch then discards the old cache.
 const CACHE_VERSION = '1';
-const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 14 * DAY_MS;
 const STALE_TIME_MS = 30 * 1000;
 const PERSISTED_PAGE_COUNT = 2;
 
 const cacheStorage = createAsyncStorage('query-cache');
 
 /** The `meta` of a query whose data stays available offline and after a restart. */
-export const PERSISTED = { isPersisted: true };
+export const PERSISTED = { persistedForMs: CACHE_LIFETIME_MS };
+/** For large records of unbounded number: the cache is one storage row, and Android reads at most 2 MB of a row. */
+export const PERSISTED_FOR_ONE_DAY = { persistedForMs: DAY_MS };
 
 function shouldRetry(failureCount, error) {
     return failureCount < 1 && isTransientError(error);
 }
 
 function shouldPersist({ meta, state }) {
-    return (
-        Boolean(meta?.isPersisted) && state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS
-    );
+    return Boolean(meta) && state.data !== undefined && Date.now() - state.dataUpdatedAt < meta.persistedForMs;
 }
 
 export function clearPersistedCache() {

@@ -4,7 +4,7 @@ import { useApi } from 'Api/ApiContext';
 
 import { useIsOnline } from './connectivity';
 import { usePagedQuery } from './pagedQuery';
-import { PERSISTED } from './queryClient';
+import { PERSISTED, PERSISTED_FOR_ONE_DAY } from './queryClient';
 
 /**
  * @typedef {object} StatsFilter
@@ -59,7 +59,7 @@ export function useMatch(accountId, matchId) {
             }),
         // A stored match never changes.
         staleTime: Infinity,
-        meta: PERSISTED
+        meta: PERSISTED_FOR_ONE_DAY
     });
 }
 

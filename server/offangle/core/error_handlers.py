@@ -39,7 +39,7 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    code = "body_too_large" if isinstance(error, BodyTooLargeError) else HTTPStatus(error.status_code).name.lower()
+    code = "payload_too_large" if isinstance(error, BodyTooLargeError) else HTTPStatus(error.status_code).name.lower()
     return build_error_response(error.status_code, code, error.detail, error.headers)
 
 
