@@ -2,6 +2,7 @@ import { ChatRoundIcon } from '@solar-icons/react-native/bold/chat-round';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from 'Assets/theme';
 import { useComments, useDeleteComment, useLastSentCommentId } from 'Queries/comments';
@@ -50,14 +51,15 @@ export function CommentList({ postId, header, onRefreshPost, ...listProps }) {
     const { openMenu, menu } = useContentMenu({ contentType: 'comment', deletion: useDeleteComment() });
     const renderComment = useCallback(({ item }) => <CommentRow comment={item} onOpenMenu={openMenu} />, [openMenu]);
 
+    const isMotionReduced = useReducedMotion();
     const listRef = useRef(null);
     const lastSentId = useLastSentCommentId(postId);
     const sentIdOnMountRef = useRef(lastSentId);
     useEffect(() => {
         if (lastSentId && lastSentId !== sentIdOnMountRef.current) {
-            listRef.current.scrollToEnd({ animated: true });
+            listRef.current.scrollToEnd({ animated: !isMotionReduced });
         }
-    }, [lastSentId]);
+    }, [lastSentId, isMotionReduced]);
 
     function refreshThread() {
         onRefreshPost();
