@@ -26,7 +26,7 @@ export function ChatDetailsScreen({ route }) {
             <ScreenScrollView>
                 <View style={styles.summary}>
                     <ChatAvatar chat={chat} size={88} />
-                    <Text role='heading' variant='title' align='center'>
+                    <Text role='heading' variant='title' align='center' style={styles.title}>
                         {getChatTitle(chat)}
                     </Text>
                 </View>

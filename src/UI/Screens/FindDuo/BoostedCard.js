@@ -15,6 +15,7 @@ import { formatAge } from 'Utils/time';
 import { styles } from './styles';
 
 const TAGGED_AGENT_COUNT = 2;
+const MIN_HANDLE_FONT_SCALE = 0.75;
 
 /**
  * @param {object} props
@@ -49,7 +50,13 @@ export const BoostedCard = memo(function BoostedCard({ player, onPress }) {
                 <Avatar user={player} size={52} isOnline={isOnline} />
                 <View style={styles.boostedIdentity}>
                     <View style={styles.inlineRow}>
-                        <Text variant='subheading' numberOfLines={1} style={styles.shrinkable}>
+                        <Text
+                            variant='subheading'
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                            minimumFontScale={MIN_HANDLE_FONT_SCALE}
+                            style={styles.shrinkable}
+                        >
                             {player.handle}
                         </Text>
                         <Flag country={player.country} />

@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     sectionTitle: { paddingTop: spacing.xs },
     skeleton: { gap: spacing.rowGap, paddingTop: spacing.md },
     boostedCard: { gap: spacing.sm },
-    boostedHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    boostedHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap },
     boostedIdentity: { flex: 1, gap: spacing.xxs },
     boostedTags: { flex: 1 },
     boostedBadge: { alignSelf: 'center' },

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     flexibleText: { flexShrink: 1 },
     progress: { gap: spacing.md },
 
-    filters: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.xs },
+    filters: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.xs },
     // The acts scroll to the screen's left edge and are clipped at the mode button.
     acts: {
         flex: 1,

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     handleStatus: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     location: { flexDirection: 'row', gap: spacing.cardGap },
     country: { flex: 3 },
-    region: { flex: 2 },
+    region: { flex: 2, minWidth: 124 },
     preview: { gap: spacing.sm, marginTop: 'auto' },
     editBadge: {
         position: 'absolute',

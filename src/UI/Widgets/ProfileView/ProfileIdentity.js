@@ -58,7 +58,7 @@ export function ProfileIdentity({ user, counts, topInset, action }) {
                     <GradientBorder width={2} radius={getAvatarRadius(AVATAR_SIZE) + AVATAR_RING_INSET} />
                 </View>
                 <View style={styles.names}>
-                    <View style={styles.nameRow}>
+                    <View style={styles.handleRow}>
                         <Text
                             role='heading'
                             variant={user.handle.length > MAX_TITLE_HANDLE_LENGTH ? 'subheading' : 'title'}

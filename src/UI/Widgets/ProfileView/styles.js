@@ -32,6 +32,7 @@ export const styles = StyleSheet.create({
     identity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
     avatarRing: { padding: AVATAR_RING_INSET, borderRadius: 28, backgroundColor: colors.background },
     names: { flex: 1 },
+    handleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
     nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     shrinkingText: { flexShrink: 1 },
     detail: { marginTop: spacing.cardGap },
