@@ -7,6 +7,7 @@ from celery import Celery, Task, signals
 
 from offangle.auth.tasks import JOBS as AUTH_JOBS
 from offangle.billing.tasks import JOBS as BILLING_JOBS
+from offangle.conversations.tasks import JOBS as CONVERSATIONS_JOBS
 from offangle.core.context import AppContext, Services, create_context
 from offangle.core.error_handlers import CONNECTION_ERRORS
 from offangle.core.jobs import Job, create_celery
@@ -22,6 +23,7 @@ from offangle.wishlist.tasks import JOBS as WISHLIST_JOBS
 JOBS = [
     *AUTH_JOBS,
     *BILLING_JOBS,
+    *CONVERSATIONS_JOBS,
     *MEDIA_JOBS,
     *NOTIFICATIONS_JOBS,
     *ROOMS_JOBS,

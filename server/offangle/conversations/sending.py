@@ -11,10 +11,10 @@ from offangle.conversations.membership import ConversationNotFoundError, get_con
 from offangle.conversations.messages import MESSAGE_FIELDS, MESSAGE_QUERY, build_message
 from offangle.conversations.models import Conversation, ConversationMember, Message, MessageKind
 from offangle.conversations.schemas import MessageEvent
+from offangle.conversations.tasks import push_chat_message
 from offangle.conversations.visibility import IS_BLOCKED_DIRECT_CHAT, IS_CHAT
 from offangle.core.context import AppContext
 from offangle.core.errors import ConflictError, ForbiddenError
-from offangle.notifications.service import enqueue_message_push
 from offangle.realtime.publishing import publish_event
 from offangle.relationships.visibility import has_blocked
 from offangle.users.models import User
@@ -125,6 +125,6 @@ async def send_message(
         await raise_refusal(context, conversation_id=conversation_id, sender_id=sender_id)
     event = MessageEvent(message=build_message(row, context.now), is_chat=row.is_chat)
     await publish_event(context, row.recipient_ids or [], event)
-    if row.is_chat and row.message_id == parameters["new_id"]:
-        await enqueue_message_push(context, row.message_id)
+    if row.is_chat and row.message_id == parameters["new_id"] and context.services.push_sender:
+        await context.services.job_queue.enqueue(push_chat_message, row.message_id)
     return event

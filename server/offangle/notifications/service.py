@@ -13,7 +13,7 @@ from offangle.notifications.excerpts import build_excerpt
 from offangle.notifications.models import Notification, NotificationType
 from offangle.notifications.preferences import accepts_notification
 from offangle.notifications.schemas import NotificationsChangedEvent
-from offangle.notifications.tasks import push_chat_message, push_notification
+from offangle.notifications.tasks import push_notification
 from offangle.realtime.publishing import publish_event
 from offangle.users.models import User
 
@@ -73,8 +73,3 @@ async def deliver_notifications(context: AppContext, notifications: Sequence[Not
 async def delete_notifications(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Delete the notifications of a target that still exists but that its recipients can no longer open."""
     await session.execute(delete(Notification).where(*conditions))
-
-
-async def enqueue_message_push(context: AppContext, message_id: UUID) -> None:
-    if context.services.push_sender:
-        await context.services.job_queue.enqueue(push_chat_message, message_id)

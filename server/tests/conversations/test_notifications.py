@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
+from offangle.conversations.tasks import push_chat_message
 from offangle.notifications.models import Notification
-from offangle.notifications.tasks import push_chat_message
 from tests.conversations.support import open_direct_chat, request_message
 from tests.realtime.support import open_socket
 
