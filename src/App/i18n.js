@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from 'Assets/locales/en';
+import en from 'Assets/locales/en.json';
 
 i18next.use(initReactI18next).init({
     lng: 'en',

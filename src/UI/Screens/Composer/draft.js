@@ -82,7 +82,7 @@ export function hasVideo(attachments) {
 /** Returns the translation key of the reason that these attachments cannot share a post, or null. */
 export function getAttachmentConflict(attachments) {
     if (attachments.length > 1 && hasVideo(attachments)) {
-        return 'media.errors.video_must_be_alone';
+        return 'errors.video_must_be_alone';
     }
     return attachments.length > MAX_IMAGE_COUNT ? 'composer.attachments.tooMany' : null;
 }

@@ -21,7 +21,7 @@ export function LinkAnotherButton({ isAtLimit }) {
         if (!isAtLimit) {
             navigation.navigate('LinkAccount');
         } else if (isPro) {
-            showToast({ message: t('gameAccounts.errors.link_limit_reached'), tone: 'warning' });
+            showToast({ message: t('errors.link_limit_reached'), tone: 'warning' });
         } else {
             setIsUpsellOpen(true);
         }

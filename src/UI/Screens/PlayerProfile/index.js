@@ -62,7 +62,7 @@ export function PlayerProfileScreen({ route, navigation }) {
                     <EmptyState
                         icon={UserCrossIcon}
                         title={t('profile.unavailableTitle')}
-                        message={t('app.errors.user_not_found')}
+                        message={t('errors.user_not_found')}
                     />
                 ) : (
                     <QueryFallback query={query} />

@@ -26,7 +26,7 @@ export function CommentInput({ post, inputRef }) {
     if (post.hidden_reason) {
         return (
             <Text variant='small' color='textMuted' align='center'>
-                {t('posts.errors.post_hidden')}
+                {t('errors.post_hidden')}
             </Text>
         );
     }

@@ -54,7 +54,7 @@ export function useProfileForm(profile, onSaved) {
 
     function getError(name) {
         if (name === 'handle' && handleStatus === 'taken') {
-            return t('profileForm.errors.handle_taken');
+            return t('errors.handle_taken');
         }
         return touched[name] && errors[name];
     }
