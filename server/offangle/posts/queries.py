@@ -28,6 +28,7 @@ from sqlalchemy import (
 from offangle.posts.models import Comment, Like, Post
 from offangle.posts.visibility import is_visible_to
 from offangle.relationships.models import Follow
+from offangle.relationships.visibility import UserIdExpression
 from offangle.users.models import User
 from offangle.users.serializers import SUMMARY_FIELDS
 
@@ -79,11 +80,13 @@ def build_limit(row_count: int) -> ColumnElement[int]:
     return literal_column(str(row_count))
 
 
-def take_newest(query: Select[RowType], model: type[Post] | type[Comment], row_count: int) -> Select[RowType]:
+def take_newest(
+    query: Select[RowType], model: type[Post] | type[Comment], row_count: int, author_id: UserIdExpression | None = None
+) -> Select[RowType]:
     """Restrict `query` to the newest `row_count` rows that precede the cursor and that the viewer may see."""
     cursor = tuple_(bindparam("cursor_time", type_=model.created_at.type), bindparam("cursor_id", type_=Uuid))
     return (
-        query.where(is_visible_to(model, VIEWER_ID), tuple_(model.created_at, model.id) < cursor)
+        query.where(is_visible_to(model, VIEWER_ID, author_id), tuple_(model.created_at, model.id) < cursor)
         .order_by(model.created_at.desc(), model.id.desc())
         .limit(build_limit(row_count))
     )
@@ -96,7 +99,8 @@ def build_latest_query(row_count: int) -> Select[tuple[str]]:
 
 @cache
 def build_author_query(row_count: int) -> Select[tuple[str]]:
-    return take_newest(POST_ROWS.where(Post.author_id == bindparam("author_id")), Post, row_count)
+    author_id = bindparam("author_id", type_=Uuid)
+    return take_newest(POST_ROWS.where(Post.author_id == author_id), Post, row_count, author_id)
 
 
 @cache

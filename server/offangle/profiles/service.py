@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from offangle.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from offangle.posts.models import Post
-from offangle.posts.visibility import is_published_or_own
+from offangle.posts.visibility import is_visible_to
 from offangle.profiles.schemas import FollowDirection, PlayerProfileRead
 from offangle.relationships.models import Follow
 from offangle.relationships.visibility import has_blocked
@@ -21,16 +21,13 @@ async def get_player_profile(
 ) -> PlayerProfileRead:
     player = await get_player(session, user_id)
     count = select(func.count())
-    is_blocked = has_blocked(viewer_id, user_id)
     result = await session.execute(
         select(
             exists().where(Follow.follower_id == viewer_id, Follow.followed_id == user_id).label("is_followed"),
-            is_blocked.label("is_blocked"),
+            has_blocked(viewer_id, user_id).label("is_blocked"),
             count.where(Follow.followed_id == user_id).label("follower_count"),
             count.where(Follow.follower_id == user_id).label("following_count"),
-            count.where(Post.author_id == user_id, is_published_or_own(Post, viewer_id), ~is_blocked).label(
-                "post_count"
-            ),
+            count.where(Post.author_id == user_id, is_visible_to(Post, viewer_id, user_id)).label("post_count"),
         )
     )
     return PlayerProfileRead(user=build_user_profile(player, now), **result.one()._asdict())
