@@ -110,7 +110,7 @@ test('a comment draft survives closing the sheet', async ({ createPlayer, openAp
 
 test('following a player adds their posts to Following', async ({ createPlayer, openApp }) => {
     await createPost(await createPlayer({ handle: 'kitsu_peek' }), { text: POST_TEXT });
-    await createPost(await createPlayer(), { text: 'A stranger’s post' });
+    await createPost(await createPlayer(), { text: 'An unfollowed player’s post' });
     const page = await openApp(await createPlayer(), '/feed');
 
     await page.getByText('kitsu_peek').click();

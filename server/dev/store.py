@@ -13,4 +13,4 @@ async def expire_store_snapshots(context: AppContext) -> None:
     async with context.create_session.begin() as session:
         await session.execute(update(StoreSnapshot).values(next_fetch_at=context.now))
         await session.execute(update(WishlistSchedule).values(next_check_at=context.now))
-    await context.services.job_queue.enqueue(enqueue_wishlist_checks)
+    await context.services.job_queue.enqueue_job(enqueue_wishlist_checks)

@@ -36,7 +36,7 @@ class RecordingJobQueue:
     def __init__(self):
         self.pending_jobs = []
 
-    async def enqueue(self, function, *arguments, delay_seconds=0):
+    async def enqueue_job(self, function, *arguments, delay_seconds=0):
         assert function in [job.function for job in JOBS], f"{function.__name__} is missing from its feature's JOBS"
         self.pending_jobs.append((function, arguments))
 

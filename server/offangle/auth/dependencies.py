@@ -24,7 +24,7 @@ def require_unbanned(user: User) -> None:
 async def get_signed_in_user(request: Request, user: Annotated[User, Depends(fastapi_users.current_user())]) -> User:
     if request.method != "GET":
         context = await get_context(request)
-        await context.rate_limiter.consume(WRITE_LIMIT, user.id)
+        await context.rate_limiter.consume_limit(WRITE_LIMIT, user.id)
     return user
 
 

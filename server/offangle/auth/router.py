@@ -23,8 +23,8 @@ router = APIRouter(tags=["auth"])
 async def create_sign_in_code(
     body: SignInCodeCreate, client_address: ClientAddress, session: DatabaseSession, context: Context
 ) -> None:
-    await context.rate_limiter.consume(CODES_PER_CLIENT, client_address)
-    await context.rate_limiter.consume(CODES_PER_EMAIL, body.email)
+    await context.rate_limiter.consume_limit(CODES_PER_CLIENT, client_address)
+    await context.rate_limiter.consume_limit(CODES_PER_EMAIL, body.email)
     code = await codes.create_code(session, context, email=body.email)
     await session.commit()
     await codes.send_code(context, email=body.email, code=code)
@@ -38,7 +38,7 @@ async def create_session(
     session: DatabaseSession,
     context: Context,
 ) -> Response:
-    await context.rate_limiter.consume(SIGN_IN_ATTEMPTS_PER_CLIENT, client_address)
+    await context.rate_limiter.consume_limit(SIGN_IN_ATTEMPTS_PER_CLIENT, client_address)
     try:
         await codes.redeem_code(session, context, email=body.email, code=body.code)
     except InvalidInputError:

@@ -41,7 +41,7 @@ async def submit_receipt(
     body: ReceiptCreate, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> PurchaseRead:
     """Record a new or restored purchase as the app store reports it. Repeating a receipt grants nothing more."""
-    await context.rate_limiter.consume(RECEIPT_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(RECEIPT_LIMIT, user.id)
     # Returns the connection to the pool for the duration of the call to the store.
     await session.close()
     return PurchaseRead.model_validate(await settle_receipt(context, user.id, body.receipt))

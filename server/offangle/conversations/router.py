@@ -112,7 +112,7 @@ async def open_direct_chat(
     body: DirectChatCreate, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> ChatRead:
     """Return the one direct chat of the two users, which the first call creates."""
-    await context.rate_limiter.consume(DIRECT_CHAT_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(DIRECT_CHAT_LIMIT, user.id)
     conversation_id, invitations = await chats.get_or_create_direct_chat(
         session, user_id=user.id, other_id=body.user_id, now=context.now
     )
@@ -123,7 +123,7 @@ async def open_direct_chat(
 
 @router.post("/groups", status_code=201)
 async def create_group(body: GroupCreate, user: UnbannedUser, session: DatabaseSession, context: Context) -> ChatRead:
-    await context.rate_limiter.consume(INVITATION_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(INVITATION_LIMIT, user.id)
     invitations = await chats.create_group(session, creator_id=user.id, group=body, now=context.now)
     return await commit_group_change(
         session, context, conversation_id=body.id, member_id=user.id, invitations=invitations
@@ -144,7 +144,7 @@ async def rename_group(
 async def add_group_members(
     conversation_id: UUID, body: GroupMembersCreate, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> ChatRead:
-    await context.rate_limiter.consume(INVITATION_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(INVITATION_LIMIT, user.id)
     invitations = await chats.add_group_members(
         session, conversation_id=conversation_id, inviter_id=user.id, user_ids=body.user_ids, now=context.now
     )

@@ -126,5 +126,5 @@ async def send_message(
     event = MessageEvent(message=build_message(row, context.now), is_chat=row.is_chat)
     await publish_event(context, row.recipient_ids or [], event)
     if row.is_chat and row.message_id == parameters["new_id"] and context.services.push_sender:
-        await context.services.job_queue.enqueue(push_chat_message, row.message_id)
+        await context.services.job_queue.enqueue_job(push_chat_message, row.message_id)
     return event

@@ -25,7 +25,7 @@ async def get_game_name(connection: Connection) -> str:
 
 
 async def handle_message(connection: Connection, frame: TextMessageFrame | GameNameMessageFrame) -> MessageEvent | None:
-    await connection.context.rate_limiter.consume(MESSAGE_LIMIT, connection.user.id)
+    await connection.context.rate_limiter.consume_limit(MESSAGE_LIMIT, connection.user.id)
     if isinstance(frame, TextMessageFrame):
         kind, body = MessageKind.TEXT, frame.body
     else:

@@ -25,7 +25,7 @@ class Job:
 
 
 class JobQueue(Protocol):
-    async def enqueue(self, function: JobFunction, *arguments: object, delay_seconds: float = 0) -> None: ...
+    async def enqueue_job(self, function: JobFunction, *arguments: object, delay_seconds: float = 0) -> None: ...
 
 
 def create_celery(redis_url: str) -> Celery:
@@ -46,7 +46,7 @@ class CeleryJobQueue:
     def __init__(self, redis_url: str) -> None:
         self._celery = create_celery(redis_url)
 
-    async def enqueue(self, function: JobFunction, *arguments: object, delay_seconds: float = 0) -> None:
+    async def enqueue_job(self, function: JobFunction, *arguments: object, delay_seconds: float = 0) -> None:
         """Queue a job. A broker failure is logged, not raised, because the caller has already committed."""
         try:
             await asyncio.to_thread(

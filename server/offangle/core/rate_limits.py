@@ -29,7 +29,7 @@ class RateLimiter:
         self._limiter = FixedWindowRateLimiter(storage)
         self._secret_key = settings.secret_key
 
-    async def consume(self, limit: RateLimit, subject: object) -> None:
+    async def consume_limit(self, limit: RateLimit, subject: object) -> None:
         """Count one use of `limit` by `subject` (a user id or an address), or raise `RateLimitedError`."""
         # Hashed, so that Redis holds no user id, email address or IP address.
         subject_digest = compute_digest(self._secret_key, "rate_limit", str(subject))

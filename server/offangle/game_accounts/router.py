@@ -32,7 +32,7 @@ async def start_consent(
     body: ConsentCreate, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> ConsentRead:
     consent.require_provider(context)
-    await context.rate_limiter.consume(CONSENTS_PER_USER, user.id)
+    await context.rate_limiter.consume_limit(CONSENTS_PER_USER, user.id)
     request, state = await consent.create_request(session, context, user=user, body=body)
     await session.commit()
     return ConsentRead(consent_url=await consent.get_consent_url(context, request=request, state=state))

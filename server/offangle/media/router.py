@@ -65,7 +65,7 @@ async def upload_media(
     """`kind` is a query parameter so that a video is refused before its body is read. The file must match it."""
     if kind is MediaKind.VIDEO and not is_pro_active(user.pro_until, context.now):
         raise ForbiddenError("video_requires_pro", "kind=video requires an active Pro subscription")
-    await context.rate_limiter.consume(UPLOAD_LIMITS[kind], user.id)
+    await context.rate_limiter.consume_limit(UPLOAD_LIMITS[kind], user.id)
     # Returns authentication's connection to the pool for the duration of the upload.
     await session.commit()
     async with receive_file(request, kind) as source:
@@ -77,7 +77,7 @@ async def upload_avatar(
     request: Request, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> CurrentUserRead:
     kind = MediaKind.IMAGE
-    await context.rate_limiter.consume(UPLOAD_LIMITS[kind], user.id)
+    await context.rate_limiter.consume_limit(UPLOAD_LIMITS[kind], user.id)
     await session.commit()
     async with receive_file(request, kind) as source:
         media = await create_media(context, owner_id=user.id, kind=kind, source=source, converter=convert_avatar)

@@ -20,7 +20,7 @@ router = APIRouter(tags=["moderation"])
 async def create_report(
     body: ReportCreate, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> ReportReceipt:
-    await context.rate_limiter.consume(REPORT_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(REPORT_LIMIT, user.id)
     receipt = await reports.create_report(session, reporter_id=user.id, body=body, now=context.now)
     await session.commit()
     return receipt
@@ -64,7 +64,7 @@ async def list_blocks(
 
 @router.put("/users/{user_id}/block", status_code=204)
 async def block_user(user_id: UUID, user: CurrentUser, session: DatabaseSession, context: Context) -> None:
-    await context.rate_limiter.consume(BLOCK_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(BLOCK_LIMIT, user.id)
     await blocks.block_user(session, blocker_id=user.id, blocked_id=user_id, now=context.now)
     await session.commit()
     await remove_blocked_member(context, blocker_id=user.id, blocked_id=user_id)

@@ -67,7 +67,7 @@ async def deliver_notifications(context: AppContext, notifications: Sequence[Not
     await publish_event(context, recipient_ids, NotificationsChangedEvent())
     if context.services.push_sender:
         for notification in notifications:
-            await context.services.job_queue.enqueue(push_notification, notification.id)
+            await context.services.job_queue.enqueue_job(push_notification, notification.id)
 
 
 async def delete_notifications(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:

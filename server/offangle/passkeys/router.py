@@ -27,7 +27,7 @@ async def list_passkeys(user: SignedInUser, session: DatabaseSession) -> list[Pa
 async def create_passkey_registration_options(
     user: SignedInUser, session: DatabaseSession, context: Context
 ) -> CeremonyOptionsRead:
-    await context.rate_limiter.consume(REGISTRATIONS_PER_USER, user.id)
+    await context.rate_limiter.consume_limit(REGISTRATIONS_PER_USER, user.id)
     return CeremonyOptionsRead(options=await ceremonies.create_registration_options(session, context, user=user))
 
 
@@ -57,7 +57,7 @@ async def delete_passkey(passkey_id: UUID, user: SignedInUser, session: Database
 
 @router.post("/passkey-sign-in-options")
 async def create_passkey_sign_in_options(client_address: ClientAddress, context: Context) -> CeremonyOptionsRead:
-    await context.rate_limiter.consume(SIGN_IN_REQUESTS_PER_CLIENT, client_address)
+    await context.rate_limiter.consume_limit(SIGN_IN_REQUESTS_PER_CLIENT, client_address)
     return CeremonyOptionsRead(options=await ceremonies.create_sign_in_options(context))
 
 
@@ -69,7 +69,7 @@ async def create_passkey_session(
     session: DatabaseSession,
     context: Context,
 ) -> Response:
-    await context.rate_limiter.consume(SIGN_IN_REQUESTS_PER_CLIENT, client_address)
+    await context.rate_limiter.consume_limit(SIGN_IN_REQUESTS_PER_CLIENT, client_address)
     user = await ceremonies.verify_assertion(session, context, credential_json=body.credential)
     response = await session_backend.login(strategy, user)
     await session.commit()

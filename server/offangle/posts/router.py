@@ -47,7 +47,7 @@ async def list_user_posts(
 
 @router.post("/posts", status_code=201)
 async def create_post(body: PostCreate, user: UnbannedUser, session: DatabaseSession, context: Context) -> PostRead:
-    await context.rate_limiter.consume(POST_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(POST_LIMIT, user.id)
     post_id = await service.create_post(session, author=user, body=body, now=context.now)
     post = await reading.get_post(session, viewer_id=user.id, post_id=post_id, now=context.now)
     await session.commit()
@@ -109,7 +109,7 @@ async def list_comments(
 async def create_comment(
     post_id: UUID, body: CommentCreate, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> CommentRead:
-    await context.rate_limiter.consume(COMMENT_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(COMMENT_LIMIT, user.id)
     post = await service.lock_visible_post(session, viewer_id=user.id, post_id=post_id)
     comment, is_new = await comments.create_comment(session, post=post, author_id=user.id, body=body, now=context.now)
     if is_new:

@@ -66,7 +66,7 @@ async def authenticate(websocket: WebSocket, context: AppContext, hub: Hub) -> C
             raise WebSocketException(CloseCode.INVALID_SESSION)
         if user.handle is None:
             raise WebSocketException(CloseCode.POLICY_VIOLATION, "profile_required")
-        await context.rate_limiter.consume(CONNECT_LIMIT, user.id)
+        await context.rate_limiter.consume_limit(CONNECT_LIMIT, user.id)
     except ValidationError as error:
         raise WebSocketException(CloseCode.POLICY_VIOLATION, "the first frame must have type=authenticate") from error
     except (RateLimitedError, *CONNECTION_ERRORS) as error:

@@ -16,7 +16,7 @@ router = APIRouter(tags=["relationships"])
 
 @router.put("/users/{user_id}/follow", status_code=204)
 async def follow_user(user_id: UUID, user: UnbannedUser, session: DatabaseSession, context: Context) -> None:
-    await context.rate_limiter.consume(FOLLOW_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(FOLLOW_LIMIT, user.id)
     await service.follow_user(session, follower=user, followed_id=user_id)
     notifications = await create_notifications(
         session, NotificationType.FOLLOW, recipient_ids=[user_id], actor_id=user.id, now=context.now

@@ -41,7 +41,7 @@ async def list_own_rooms(
 @router.post("/rooms", status_code=201)
 async def create_room(body: RoomCreate, user: UnbannedUser, session: DatabaseSession, context: Context) -> RoomDetail:
     """The owner becomes the first member."""
-    await context.rate_limiter.consume(CREATE_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(CREATE_LIMIT, user.id)
     async with change_rooms(session, context) as transaction:
         await service.create_room(transaction, owner=user, body=body)
     return await reading.get_room(session, room_id=body.id, viewer=user, now=context.now)
@@ -57,7 +57,7 @@ async def join_room(
     room_id: UUID, body: RoomJoin, user: UnbannedUser, session: DatabaseSession, context: Context
 ) -> RoomDetail:
     """The membership lasts while the user has an open socket, and for 60 seconds after that."""
-    await context.rate_limiter.consume(JOIN_LIMIT, user.id)
+    await context.rate_limiter.consume_limit(JOIN_LIMIT, user.id)
     async with change_rooms(session, context) as transaction:
         await service.join_room(transaction, room_id=room_id, user=user, leaves_voice_room=body.leaves_voice_room)
     return await reading.get_room(session, room_id=room_id, viewer=user, now=context.now)

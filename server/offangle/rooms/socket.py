@@ -10,7 +10,7 @@ MUTE_LIMIT = RateLimit("room_mutes", "120/minute")
 
 
 async def handle_mute(connection: Connection, frame: MuteFrame) -> None:
-    await connection.context.rate_limiter.consume(MUTE_LIMIT, connection.user.id)
+    await connection.context.rate_limiter.consume_limit(MUTE_LIMIT, connection.user.id)
     async with open_room_transaction(connection.context) as transaction:
         await set_own_mute_state(transaction, user_id=connection.user.id, frame=frame)
 

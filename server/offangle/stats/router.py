@@ -70,7 +70,7 @@ async def start_sync(account: OwnAccount, session: DatabaseSession, context: Con
     """Queue a sync if the account may have one now, and return the state of its newest sync either way."""
     await session.commit()
     with suppress(RateLimitedError):
-        await context.rate_limiter.consume(SYNCS_PER_ACCOUNT, account.id)
+        await context.rate_limiter.consume_limit(SYNCS_PER_ACCOUNT, account.id)
         await request_sync(context, account.id)
     return await sync_runs.get_sync_status(session, account_id=account.id, now=context.now)
 

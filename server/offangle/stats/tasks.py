@@ -29,7 +29,7 @@ async def request_sync(context: AppContext, account_id: UUID) -> None:
     async with context.create_session.begin() as session:
         run_id = await claim_run(session, account_id=account_id, now=context.now)
     if run_id:
-        await context.services.job_queue.enqueue(sync_game_account, account_id, run_id)
+        await context.services.job_queue.enqueue_job(sync_game_account, account_id, run_id)
 
 
 async def sync_game_account(context: AppContext, account_id: UUID, run_id: UUID) -> None:
@@ -66,7 +66,9 @@ async def postpone_run(context: AppContext, run: SyncRun, delay_seconds: int) ->
     resume_at = context.now + timedelta(seconds=delay_seconds)
     async with context.create_session.begin() as session:
         await update_run(session, run, context.now, resume_at=resume_at, lease_expires_at=resume_at + LEASE_DURATION)
-    await context.services.job_queue.enqueue(sync_game_account, run.account_id, run.run_id, delay_seconds=delay_seconds)
+    await context.services.job_queue.enqueue_job(
+        sync_game_account, run.account_id, run.run_id, delay_seconds=delay_seconds
+    )
 
 
 async def sync_active_accounts(context: AppContext) -> None:

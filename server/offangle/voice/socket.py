@@ -62,7 +62,7 @@ async def end_call(connection: Connection) -> None:
 
 async def handle_offer(connection: Connection, frame: AudioOfferFrame) -> AudioAnswerEvent:
     context, user_id, room_id = connection.context, connection.user.id, frame.room_id
-    await context.rate_limiter.consume(OFFER_LIMIT, user_id)
+    await context.rate_limiter.consume_limit(OFFER_LIMIT, user_id)
     if not await is_voice_member(connection, room_id):
         raise ForbiddenError("voice_membership_required", f"the user is not a member of a voice room_id={room_id}")
     if (relay := context.services.voice_relay) is None:

@@ -54,7 +54,7 @@ async def get_wishlist(
 
 @router.put("/wishlist/{item_id}", status_code=204)
 async def add_wishlist_item(item_id: ItemId, user: CurrentUser, session: DatabaseSession, context: Context) -> None:
-    await context.rate_limiter.consume(WISHLIST_WRITES_PER_USER, user.id)
+    await context.rate_limiter.consume_limit(WISHLIST_WRITES_PER_USER, user.id)
     item = await service.find_offered_item(session, user_id=user.id, item_id=item_id)
     await session.commit()
     item = item or (await catalog.get_catalog(context)).items_by_id.get(item_id)
@@ -68,6 +68,6 @@ async def add_wishlist_item(item_id: ItemId, user: CurrentUser, session: Databas
 
 @router.delete("/wishlist/{item_id}", status_code=204)
 async def remove_wishlist_item(item_id: ItemId, user: CurrentUser, session: DatabaseSession, context: Context) -> None:
-    await context.rate_limiter.consume(WISHLIST_WRITES_PER_USER, user.id)
+    await context.rate_limiter.consume_limit(WISHLIST_WRITES_PER_USER, user.id)
     await service.remove_item(session, user=user, item_id=item_id)
     await session.commit()

@@ -51,7 +51,7 @@ async def enqueue_wishlist_checks(context: AppContext) -> None:
             .returning(WishlistSchedule.id)
         )
     for schedule_id in schedule_ids:
-        await context.services.job_queue.enqueue(check_wishlist, schedule_id)
+        await context.services.job_queue.enqueue_job(check_wishlist, schedule_id)
 
 
 async def fetch_store_if_due(context: AppContext, account: GameAccount) -> None:

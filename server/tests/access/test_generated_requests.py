@@ -67,7 +67,7 @@ def disable_rate_limits(monkeypatch):
     async def allow_request(*_arguments):
         pass
 
-    monkeypatch.setattr(RateLimiter, "consume", allow_request)
+    monkeypatch.setattr(RateLimiter, "consume_limit", allow_request)
 
 
 def generate_cases(operation, mode):
