@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
 
@@ -11,6 +12,8 @@ import { buildCurrentUser, buildServerConfig } from './builders';
 import { startFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 import { startFakeSocketServer } from './fakeSocketServer';
+
+beforeEach(() => Promise.all(['query-cache', 'user-values'].map((name) => createAsyncStorage(name).clear())));
 
 export async function setOnline(isOnline) {
     await act(async () => onlineManager.setOnline(isOnline));

@@ -1,5 +1,4 @@
 import '@shopify/flash-list/jestSetup';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -17,10 +16,7 @@ timeoutManager.setTimeoutProvider({
     clearInterval: (timer) => clearInterval(timer)
 });
 
-beforeEach(async () => {
-    onlineManager.setOnline(true);
-    await Promise.all(['query-cache', 'user-values'].map((name) => createAsyncStorage(name).clear()));
-});
+beforeEach(() => onlineManager.setOnline(true));
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
