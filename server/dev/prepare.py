@@ -29,8 +29,6 @@ async def prepare_environment(*, is_empty: bool) -> None:
             sys.exit(error.detail)
         if not is_empty:
             await seed_database(context)
-    print(f"Preview:                    {environment.preview_url}")
-    print(f"Test logins and mail inbox: {environment.api_url}/dev")
 
 
 if __name__ == "__main__":
