@@ -91,6 +91,7 @@ function createDefaultServices() {
         voice: {
             createPeerConnection: jest.fn(createFakePeerConnection),
             getMicrophoneStream: jest.fn(async () => createFakeMediaStream()),
+            releaseMicrophoneStream: (stream) => stream.getTracks().forEach((track) => track.stop()),
             playRemoteStream: jest.fn(() => jest.fn()),
             startAudioSession: createAsyncMock(),
             stopAudioSession: createAsyncMock(),

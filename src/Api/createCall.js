@@ -107,7 +107,9 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
     }
 
     function releaseMicrophone() {
-        microphoneStream?.getTracks().forEach((track) => track.stop());
+        if (microphoneStream) {
+            voice.releaseMicrophoneStream(microphoneStream);
+        }
         microphoneStream = null;
     }
 

@@ -112,8 +112,8 @@
 /**
  * @typedef {object} Voice
  * @property {() => RTCPeerConnection} createPeerConnection Has no ICE servers, because the relay is directly reachable.
- * @property {() => Promise<MediaStream>} getMicrophoneStream Requires the 'microphone' permission. The caller stops the
- *     stream's tracks.
+ * @property {() => Promise<MediaStream>} getMicrophoneStream Requires the 'microphone' permission.
+ * @property {(stream: MediaStream) => void} releaseMicrophoneStream Call it after the connection has closed.
  * @property {(stream: MediaStream) => () => void} playRemoteStream Returns a function to call when the connection closes.
  * @property {(notification: { title: string, body: string }) => Promise<void>} startAudioSession Keeps audio and timers
  *     running in the background, and turns the speaker on. Call it in the foreground after the microphone prompt, once

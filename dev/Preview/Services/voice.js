@@ -8,6 +8,8 @@ export const voice = {
 
     getMicrophoneStream: () => navigator.mediaDevices.getUserMedia({ audio: true }),
 
+    releaseMicrophoneStream: (stream) => stream.getTracks().forEach((track) => track.stop()),
+
     playRemoteStream(stream) {
         remoteAudio.srcObject = stream;
         return () => {

@@ -9,6 +9,9 @@ export const voice = {
 
     getMicrophoneStream: () => mediaDevices.getUserMedia({ audio: true }),
 
+    // In react-native-webrtc, stop() only disables a track. release() frees its native audio source.
+    releaseMicrophoneStream: (stream) => stream.release(),
+
     // react-native-webrtc plays a remote audio track from its arrival until the connection closes.
     playRemoteStream: () => () => {},
 

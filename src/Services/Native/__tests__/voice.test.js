@@ -114,3 +114,11 @@ describe('on Android', () => {
         expect(InCallManager.start).not.toHaveBeenCalled();
     });
 });
+
+it('frees the native resources of a microphone stream', () => {
+    const stream = { release: jest.fn() };
+
+    voice.releaseMicrophoneStream(stream);
+
+    expect(stream.release).toHaveBeenCalledTimes(1);
+});
