@@ -58,7 +58,7 @@ export function createAudioConnection({ socket, voice, roomId, microphoneStream,
         }
     }
 
-    async function negotiate() {
+    async function negotiateSession() {
         if (microphoneStream) {
             peerConnection.addTrack(microphoneStream.getAudioTracks()[0], microphoneStream);
         } else {
@@ -86,7 +86,7 @@ export function createAudioConnection({ socket, voice, roomId, microphoneStream,
     subscribeToPeer('track', ({ streams }) => cleanupFunctions.push(voice.playRemoteStream(streams[0])));
     // The server ends the audio of a socket that closes.
     cleanupFunctions.push(socket.subscribe('disconnected', () => endConnection('lost')));
-    negotiate().catch((error) => endConnection(error.code === 'audio_unavailable' ? 'unavailable' : 'lost'));
+    negotiateSession().catch((error) => endConnection(error.code === 'audio_unavailable' ? 'unavailable' : 'lost'));
 
     return { close };
 }

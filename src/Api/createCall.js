@@ -53,20 +53,20 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
         listeners.forEach((listener) => listener());
     }
 
-    function disconnect() {
+    function disconnectAudio() {
         clearTimeout(retryTimer);
         connection?.close();
         connection = null;
     }
 
     function handleConnectionEnd(reason) {
-        disconnect();
+        disconnectAudio();
         if (reason === 'replaced') {
             releaseDevices();
             updateState({ status: 'replaced', ...UNKNOWN_ACTIVITY });
             return;
         }
-        retryTimer = setTimeout(connect, Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+        retryTimer = setTimeout(connectAudio, Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
         failureCount += 1;
         const isUnavailable =
             socket.isReady() && (reason === 'unavailable' || failureCount >= FAILURES_UNTIL_UNAVAILABLE);
@@ -86,8 +86,8 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
             .catch(() => connection && connection === currentConnection && handleConnectionEnd('lost'));
     }
 
-    function connect() {
-        disconnect();
+    function connectAudio() {
+        disconnectAudio();
         if (!socket.isReady()) {
             return;
         }
@@ -123,9 +123,9 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
         microphoneStream = isGranted && !hasEnded ? await voice.getMicrophoneStream() : null;
     }
 
-    async function start() {
+    async function startCall() {
         isOpeningDevices = true;
-        disconnect();
+        disconnectAudio();
         updateState({ status: 'connecting', ...UNKNOWN_ACTIVITY });
         await openMicrophone().catch(onError);
         if (!hasEnded) {
@@ -138,7 +138,7 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
             return;
         }
         voice.setSpeakerOn(state.isSpeakerOn);
-        connect();
+        connectAudio();
     }
 
     function isActive() {
@@ -148,10 +148,10 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
     const unsubscribe = socket.subscribe('ready', () => {
         failureCount = 0;
         if (isActive()) {
-            connect();
+            connectAudio();
         }
     });
-    start();
+    startCall();
 
     return {
         /** @returns {CallState} */
@@ -173,23 +173,23 @@ export function createCall({ socket, services: { voice, permissions }, roomId, i
         /** Connects without a delay, also when another device has the audio. */
         reconnect() {
             if (state.status === 'replaced') {
-                start();
+                startCall();
             } else if (isActive()) {
                 updateState({ status: 'connecting' });
-                connect();
+                connectAudio();
             }
         },
         /** Ends listen-only if the user has allowed the microphone in the meantime. */
         async checkMicrophone() {
             const isGranted = state.isListenOnly && (await permissions.check('microphone')) === 'granted';
             if (isGranted && state.isListenOnly && isActive()) {
-                await start();
+                await startCall();
             }
         },
         end() {
             hasEnded = true;
             unsubscribe();
-            disconnect();
+            disconnectAudio();
             releaseDevices();
         }
     };

@@ -28,7 +28,7 @@ export function createSocket({ api, isForeground }) {
     let nextRequestId = 0;
     let idleTimer;
 
-    function emit(event) {
+    function emitEvent(event) {
         [...subscriptions].filter(({ type }) => type === event.type).forEach(({ listener }) => listener(event));
     }
 
@@ -56,7 +56,7 @@ export function createSocket({ api, isForeground }) {
             api.reportError(error);
             pendingRequests.get(event.request_id)?.reject(error);
         }
-        emit(event);
+        emitEvent(event);
     }
 
     function endConnection() {
@@ -64,7 +64,7 @@ export function createSocket({ api, isForeground }) {
         pendingRequests.forEach(({ reject }) => reject(createNetworkError('the socket closed before the reply')));
         if (isReady) {
             isReady = false;
-            emit({ type: 'disconnected' });
+            emitEvent({ type: 'disconnected' });
         }
     }
 

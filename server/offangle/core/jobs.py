@@ -10,7 +10,7 @@ from kombu.exceptions import OperationalError
 
 BROKER_TIMEOUT_SECONDS = 2
 
-# An idempotent `async def run(context: AppContext, *arguments)` whose arguments are strings, numbers or UUIDs.
+# An idempotent `async def run_job(context: AppContext, *arguments)` whose arguments are strings, numbers or UUIDs.
 JobFunction = Callable[..., Coroutine[Any, Any, None]]
 
 logger = structlog.get_logger()

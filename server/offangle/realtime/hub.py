@@ -24,19 +24,19 @@ class Hub:
         self._connections_by_user_id: dict[str, list[Connection]] = {}
         self.subscribed = asyncio.Event()
 
-    def add(self, connection: Connection) -> None:
+    def add_connection(self, connection: Connection) -> None:
         connections = self._connections_by_user_id.setdefault(str(connection.user.id), [])
         connections.append(connection)
         for oldest_connection in connections[:-MAX_SOCKETS_PER_USER]:
             oldest_connection.close(CloseCode.POLICY_VIOLATION)
 
-    def remove(self, connection: Connection) -> None:
+    def remove_connection(self, connection: Connection) -> None:
         user_id = str(connection.user.id)
         self._connections_by_user_id[user_id].remove(connection)
         if not self._connections_by_user_id[user_id]:
             del self._connections_by_user_id[user_id]
 
-    async def run(self) -> None:
+    async def relay_events(self) -> None:
         while True:
             try:
                 await self._read_subscription()

@@ -36,7 +36,7 @@ CONNECT_LIMIT = RateLimit("socket_connections", "60/minute")
 @asynccontextmanager
 async def run_hub(app: FastAPI) -> AsyncIterator[None]:
     app.state.hub = Hub(app.state.context)
-    task = asyncio.create_task(app.state.hub.run())
+    task = asyncio.create_task(app.state.hub.relay_events())
     yield
     task.cancel()
     await asyncio.wait([task])
@@ -56,7 +56,7 @@ async def receive_text(websocket: WebSocket) -> str:
     return text
 
 
-async def authenticate(websocket: WebSocket, context: AppContext, hub: Hub) -> Connection:
+async def authenticate_socket(websocket: WebSocket, context: AppContext, hub: Hub) -> Connection:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             token_hash = hash_token(AuthenticateFrame.model_validate_json(await receive_text(websocket)).token)
@@ -122,17 +122,17 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
     # The timeout is reached when the app has stopped reading, so that not even the close frame can be written.
     with suppress(WebSocketDisconnect, TimeoutError):
         try:
-            connection = await authenticate(websocket, context, hub)
+            connection = await authenticate_socket(websocket, context, hub)
         except WebSocketException as error:
             await websocket.close(error.code, error.reason)
             return
         connection.send_event(ReadyEvent())
-        hub.add(connection)
+        hub.add_connection(connection)
         try:
             await run_handlers(connection, protocol.connect_handlers)
             await serve_connection(connection, protocol)
         finally:
-            hub.remove(connection)
+            hub.remove_connection(connection)
             await run_handlers(connection, protocol.disconnect_handlers)
         if connection.close_code.done() and websocket.application_state is WebSocketState.CONNECTED:
             await asyncio.wait_for(websocket.close(connection.close_code.result()), CLOSE_TIMEOUT_SECONDS)
